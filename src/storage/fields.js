@@ -1,0 +1,24 @@
+export const isText = value => typeof value === 'string' && value !== '';
+export const isBoolean = value => typeof value === 'boolean';
+export const isInstant = value =>
+  isText(value) && !Number.isNaN(Date.parse(value));
+export const isOneOf =
+  (...choices) =>
+  value =>
+    choices.includes(value);
+export const orNull = check => value => value === null || check(value);
+
+/** Whether `value` is an object that passes the check for every field. */
+export const hasFields = checks => {
+  const entries = Object.entries(checks);
+  return value => entries.every(([name, check]) => check(value?.[name]));
+};
+
+/** Each stored field that passes its check; the default for any other. */
+export const soundFields = (stored, checks, defaults) =>
+  Object.fromEntries(
+    Object.entries(checks).map(([name, check]) => [
+      name,
+      check(stored?.[name]) ? stored[name] : defaults[name],
+    ]),
+  );

@@ -1,0 +1,41 @@
+import { Failure } from '../utils/Failure';
+import { tryWriteText, unwrap, wrap, writeText } from './envelope';
+import { openRoutineRecords, ROUTINES } from './routineRecords';
+
+const SEALED_DISK = {
+  getString: () => undefined,
+  set: () => {
+    throw new Failure('newerFormat');
+  },
+};
+
+// The format is the first field, so this need not parse a long value.
+const isNewerText = text =>
+  unwrap(text?.replace(/^(\{"format":\d+),[^]*/, '$1}')).state === 'newer';
+
+/** `disks` holds two MMKV instances, `main` and `spare`. */
+export const openStorage = disks => {
+  const isNewer =
+    disks.main
+      .getAllKeys()
+      .some(key => isNewerText(disks.main.getString(key))) ||
+    isNewerText(disks.spare.getString(ROUTINES));
+  // What a later version wrote is neither read nor touched.
+  const { main, spare } = isNewer
+    ? { main: SEALED_DISK, spare: SEALED_DISK }
+    : disks;
+
+  return {
+    isNewer,
+    routines: openRoutineRecords({ main, spare }),
+    /**
+     * One small value. `check` turns whatever is stored (undefined if it is
+     * missing or unreadable) into a sound value.
+     */
+    record: (key, check) => ({
+      read: () => check(unwrap(main.getString(key)).data),
+      write: value => writeText(main, key, wrap(value)),
+      tryWrite: value => tryWriteText(main, key, wrap(value)),
+    }),
+  };
+};

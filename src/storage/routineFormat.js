@@ -1,0 +1,33 @@
+import {
+  isHour,
+  isLanguageTag,
+  isMinute,
+  isRate,
+  isWeekdayList,
+} from '../rules/validation';
+import {
+  hasFields,
+  isBoolean,
+  isInstant,
+  isOneOf,
+  isText,
+  orNull,
+} from './fields';
+
+// Lengths are not checked here: what counts as one character changes with
+// Unicode, and that must never make a saved routine unreadable.
+export const isSoundRoutine = hasFields({
+  id: isText,
+  title: isText,
+  message: isText,
+  hour: isHour,
+  minute: isMinute,
+  weekdays: isWeekdayList,
+  status: isOneOf('active', 'paused'),
+  templateId: orNull(isText),
+  voiceLang: isLanguageTag,
+  rate: isRate,
+  isFree: isBoolean,
+  createdAt: isInstant,
+  updatedAt: isInstant,
+});

@@ -1,0 +1,45 @@
+import uuid from 'react-native-uuid';
+import { createStore } from 'zustand/vanilla';
+import { RATE } from '../constants/limits';
+import { isLanguageTag, isRate } from '../rules/validation';
+import { isBoolean, isText, orNull, soundFields } from '../storage/fields';
+
+const isVolume = level => typeof level === 'number' && level > 0 && level <= 1;
+
+const CHECKS = {
+  defaultVoiceLang: isLanguageTag,
+  defaultRate: isRate,
+  selectedSpeakerId: orNull(isText),
+  anonInstallId: isText,
+  chime: isBoolean,
+  announcementVolume: orNull(isVolume),
+  musicNoteSeen: isBoolean,
+};
+
+export const createSettingsStore = ({ storage, device }) => {
+  const defaults = {
+    defaultVoiceLang: device.readPreferences().languageTag,
+    defaultRate: RATE.normal,
+    selectedSpeakerId: null,
+    anonInstallId: uuid.v4(),
+    chime: true,
+    announcementVolume: null,
+    musicNoteSeen: false,
+  };
+  const record = storage.record('settings', stored =>
+    soundFields(stored, CHECKS, defaults),
+  );
+  const store = createStore(record.read);
+  const isNewInstall =
+    store.getState().anonInstallId === defaults.anonInstallId;
+  if (isNewInstall) record.tryWrite(store.getState());
+
+  return {
+    ...store,
+    /** Throws the Failure `storageFull`, and then changes nothing. */
+    update: changes => {
+      record.write({ ...store.getState(), ...changes });
+      store.setState(changes);
+    },
+  };
+};

@@ -1,0 +1,2 @@
+// Layout is checked in the browser tests, so stylesheets are empty here.
+module.exports = {};

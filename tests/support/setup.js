@@ -1,0 +1,5 @@
+import fc from 'fast-check';
+
+fc.configureGlobal({ seed: 20270106 });
+
+afterEach(() => global.setTimeZone());
