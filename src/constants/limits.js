@@ -1,3 +1,5 @@
+import { HOUR } from './time';
+
 export const TITLE_LIMIT = 40;
 export const MESSAGE_LIMIT = 300;
 /** Longer text, in UTF-16 units, is refused without being counted. */
@@ -7,3 +9,5 @@ export const ROUTINE_LIMIT = 500;
 export const REMINDER_CAP = 64;
 export const RATE = { slowest: 0.3, normal: 0.5, fastest: 0.7 };
 export const SNOOZE_MINUTES = 10;
+/** Android may deliver an inexact alarm this long after its time. */
+export const LATE_WINDOW = HOUR;

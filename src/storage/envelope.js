@@ -1,6 +1,6 @@
 import { Failure } from '../utils/Failure';
 
-export const FORMAT = 1;
+export const FORMAT = 2;
 
 /** Answers `{ state }`: missing, damaged, newer, or ok with format and data. */
 export const unwrap = text => {

@@ -2,6 +2,8 @@ export const isText = value => typeof value === 'string' && value !== '';
 export const isBoolean = value => typeof value === 'boolean';
 export const isInstant = value =>
   isText(value) && !Number.isNaN(Date.parse(value));
+export const isCalendarDate = value =>
+  isInstant(value) && /^\d{4}-\d\d-\d\d$/.test(value);
 export const isOneOf =
   (...choices) =>
   value =>

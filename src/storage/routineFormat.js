@@ -5,9 +5,11 @@ import {
   isRate,
   isWeekdayList,
 } from '../rules/validation';
+import { FORMAT } from './envelope';
 import {
   hasFields,
   isBoolean,
+  isCalendarDate,
   isInstant,
   isOneOf,
   isText,
@@ -30,4 +32,24 @@ export const isSoundRoutine = hasFields({
   isFree: isBoolean,
   createdAt: isInstant,
   updatedAt: isInstant,
+  speakerId: orNull(isText),
+  quietUntil: orNull(isCalendarDate),
+  quietReason: orNull(isOneOf('skip', 'break')),
+  snoozeAt: orNull(isInstant),
 });
+
+// Keyed by the format that each step upgrades from.
+const MIGRATIONS = {
+  1: routine => ({
+    ...routine,
+    speakerId: null,
+    quietUntil: null,
+    quietReason: null,
+    snoozeAt: null,
+  }),
+};
+
+export const migrateRoutine = (routine, format) =>
+  format === FORMAT
+    ? routine
+    : migrateRoutine(MIGRATIONS[format](routine), format + 1);

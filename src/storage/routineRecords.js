@@ -1,17 +1,17 @@
 import { tryWriteText, unwrap, wrap, writeText } from './envelope';
-import { isSoundRoutine } from './routineFormat';
+import { isSoundRoutine, migrateRoutine } from './routineFormat';
 
 export const ROUTINES = 'routines';
 const SET_ASIDE = 'routines.setAside';
 
 /** The sound routines in a stored value, and the entries that are not. */
 const sift = text => {
-  const { state, data } = unwrap(text);
+  const { state, format, data } = unwrap(text);
   if (state !== 'ok' || !Array.isArray(data)) return undefined;
   const sound = new Map();
   const damaged = [];
   for (const entry of data) {
-    const routine = entry;
+    const routine = migrateRoutine(entry, format);
     if (isSoundRoutine(routine) && !sound.has(routine.id)) {
       sound.set(routine.id, routine);
     } else {

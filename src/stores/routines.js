@@ -1,11 +1,21 @@
 import uuid from 'react-native-uuid';
 import { createStore } from 'zustand/vanilla';
-import { REMINDER_CAP, ROUTINE_LIMIT } from '../constants/limits';
+import {
+  REMINDER_CAP,
+  ROUTINE_LIMIT,
+  SNOOZE_MINUTES,
+} from '../constants/limits';
+import { MINUTE, SECOND } from '../constants/time';
 import { slotsInUse } from '../rules/cap';
 import { canAdd, hasFreeRoutine, isLocked } from '../rules/freeLimit';
+import { dayToDate, minuteOfDay } from '../rules/localTime';
+import { nextOccurrence } from '../rules/schedule';
 import { trimText } from '../rules/text';
 import { draftError } from '../rules/validation';
 import { Failure } from '../utils/Failure';
+
+const NOT_QUIET = { quietUntil: null, quietReason: null };
+const PAUSED = { status: 'paused', snoozeAt: null, ...NOT_QUIET };
 
 const editableFields = draft => {
   const error = draftError(draft);
@@ -18,8 +28,12 @@ const editableFields = draft => {
     weekdays: [...draft.weekdays].sort(),
     voiceLang: draft.voiceLang,
     rate: draft.rate,
+    speakerId: draft.speakerId ?? null,
   };
 };
+
+const sameSchedule = (a, b) =>
+  minuteOfDay(a) === minuteOfDay(b) && a.weekdays.join() === b.weekdays.join();
 
 /** Every action either stores its whole change or throws a Failure. */
 export const createRoutinesStore = ({ storage, entitlement, device }) => {
@@ -30,9 +44,10 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
   }));
   const all = () => store.getState().routines;
   const plusActive = () => entitlement.getState().plusActive;
+  const timestamp = () => new Date(device.clock().now).toISOString();
 
   const requireRoom = next => {
-    const now = device.now();
+    const { now } = device.clock();
     const total = slotsInUse(next, now);
     if (total <= REMINDER_CAP || total <= slotsInUse(all(), now)) return;
     const current = new Set(all());
@@ -52,20 +67,20 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
 
   const find = id => all().find(routine => routine.id === id);
 
-  const requireRoutine = id => {
+  const existing = id => {
     const routine = find(id);
     if (!routine) throw new Failure('routineGone');
     return routine;
   };
 
-  const requireUnlocked = id => {
-    const routine = requireRoutine(id);
+  const unlocked = id => {
+    const routine = existing(id);
     if (isLocked(routine, plusActive())) throw new Failure('plusRequired');
     return routine;
   };
 
   const patch = (routines, changes) => {
-    const updatedAt = device.now().toISOString();
+    const updatedAt = timestamp();
     const changed = new Set(routines);
     commit(
       all().map(each =>
@@ -82,7 +97,7 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
     if (all().length + drafts.length > ROUTINE_LIMIT) {
       throw new Failure('routineLimit', { limit: ROUTINE_LIMIT });
     }
-    const createdAt = device.now().toISOString();
+    const createdAt = timestamp();
     const freeIsTaken = hasFreeRoutine(all());
     const created = drafts.map((draft, index) => ({
       id: uuid.v4(),
@@ -92,28 +107,67 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
       isFree: index === 0 && !freeIsTaken,
       createdAt,
       updatedAt: createdAt,
+      ...NOT_QUIET,
+      snoozeAt: null,
     }));
     commit([...all(), ...created]);
     return created;
   };
 
-  const update = (id, draft, { paused = false } = {}) =>
-    patch([requireUnlocked(id)], {
-      ...editableFields(draft),
-      ...(paused && { status: 'paused' }),
+  const update = (id, draft, { paused = false } = {}) => {
+    const routine = unlocked(id);
+    const fields = editableFields(draft);
+    // A skip stands for one reminder, and a new schedule no longer has it.
+    const endsSkip =
+      routine.quietReason === 'skip' && !sameSchedule(routine, fields);
+    patch([routine], {
+      ...fields,
+      ...(endsSkip && NOT_QUIET),
+      ...(paused && PAUSED),
     });
+  };
+
+  const skipNext = id => {
+    const routine = unlocked(id);
+    const { day } = nextOccurrence(routine, device.clock());
+    patch([routine], { quietUntil: dayToDate(day + 1), quietReason: 'skip' });
+  };
+
+  const snooze = id => {
+    const routine = unlocked(id);
+    const wholeSecond = Math.floor(device.clock().now / SECOND) * SECOND;
+    const at = new Date(wholeSecond + SNOOZE_MINUTES * MINUTE);
+    try {
+      patch([routine], { snoozeAt: at.toISOString() });
+    } catch (error) {
+      throw error.code === 'reminderCap' ? new Failure('snoozeCap') : error;
+    }
+  };
 
   return {
     ...store,
     find,
     create,
     update,
-    pause: id => patch([requireUnlocked(id)], { status: 'paused' }),
-    resume: id => patch([requireUnlocked(id)], { status: 'active' }),
+    pause: id => patch([unlocked(id)], PAUSED),
+    resume: id => patch([unlocked(id)], { status: 'active' }),
     remove: id => commit(all().filter(routine => routine.id !== id)),
     makeFree: id => {
       if (hasFreeRoutine(all())) throw new Failure('plusRequired');
-      patch([requireRoutine(id)], { isFree: true });
+      patch([existing(id)], { isFree: true });
+    },
+    skipNext,
+    takeBreak: (ids, returnDay) =>
+      patch(ids.map(unlocked), {
+        quietUntil: dayToDate(returnDay),
+        quietReason: 'break',
+        snoozeAt: null,
+      }),
+    endQuiet: ids => patch(ids.map(existing), NOT_QUIET),
+    snooze,
+    cancelSnooze: id => {
+      const routine = find(id);
+      if (routine?.snoozeAt) patch([routine], { snoozeAt: null });
     },
     dismissDamage: () => {
       records.markDamageReported();

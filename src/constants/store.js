@@ -1,0 +1,9 @@
+// What the owner sets before a release: docs/stores.md.
+export const PRODUCT_IDS = {
+  annual: 'family_routine_plus_annual',
+  monthly: 'family_routine_plus_monthly',
+};
+export const ANDROID_PACKAGE = 'app.familyroutine.reminder';
+// Where the texts in legal/ are hosted.
+export const TERMS_URL = 'https://family-routine-reminder.example/terms';
+export const PRIVACY_URL = 'https://family-routine-reminder.example/privacy';

@@ -1,0 +1,64 @@
+import { isReminding } from './freeLimit';
+import {
+  dateToDay,
+  instantOf,
+  minuteOfDay,
+  today,
+  weekdayOf,
+} from './localTime';
+
+const firstLoudDay = routine =>
+  routine.quietUntil ? dateToDay(routine.quietUntil) : 0;
+
+/** The first `{ day, at }` still ahead on one of `weekdays`, from `fromDay`. */
+export const firstOccurrence = (time, weekdays, clock, fromDay = 0) => {
+  for (let day = Math.max(today(clock), fromDay); ; day += 1) {
+    if (weekdays.includes(weekdayOf(day))) {
+      const at = instantOf(clock, day, time);
+      if (at > clock.now) return { day, at };
+    }
+  }
+};
+
+export const nextOccurrence = (routine, clock, weekdays = routine.weekdays) =>
+  firstOccurrence(routine, weekdays, clock, firstLoudDay(routine));
+
+/** The occurrence that a skip or a break leaves out next, if there is one. */
+export const nextQuietOccurrence = (routine, clock) => {
+  if (!routine.quietUntil) return undefined;
+  const occurrence = firstOccurrence(routine, routine.weekdays, clock);
+  return occurrence.day < firstLoudDay(routine) ? occurrence : undefined;
+};
+
+export const isOnBreak = (routine, clock) =>
+  routine.quietReason === 'break' && today(clock) < firstLoudDay(routine);
+
+/** When the ten-minute reminder is due, while that is still ahead. */
+export const pendingSnooze = (routine, clock) => {
+  const at = routine.snoozeAt && Date.parse(routine.snoozeAt);
+  return at > clock.now ? at : undefined;
+};
+
+export const nextReminderAt = (routine, clock) =>
+  Math.min(
+    nextOccurrence(routine, clock).at,
+    pendingSnooze(routine, clock) ?? Infinity,
+  );
+
+/** The routine that reminds soonest, as `{ routine, at }`. */
+export const nextUp = (routines, plusActive, clock) =>
+  routines
+    .filter(routine => isReminding(routine, plusActive))
+    .map(routine => ({ routine, at: nextReminderAt(routine, clock) }))
+    .reduce((best, each) => (best?.at <= each.at ? best : each), undefined);
+
+export const inTimeOrder = routines =>
+  [...routines].sort((a, b) => minuteOfDay(a) - minuteOfDay(b));
+
+export const findClash = (draft, routines) =>
+  routines.find(
+    other =>
+      other.id !== draft.id &&
+      minuteOfDay(other) === minuteOfDay(draft) &&
+      other.weekdays.some(weekday => draft.weekdays.includes(weekday)),
+  );

@@ -1,0 +1,35 @@
+import { AppState, Linking, PixelRatio } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { trigger } from 'react-native-haptic-feedback';
+import {
+  getCountry,
+  getLocales,
+  getTimeZone,
+  uses24HourClock,
+} from 'react-native-localize';
+import { firstWeekdayIn } from '../../rules/week';
+import { createZoneCache } from './zone';
+
+const HAPTICS = { tap: 'impactMedium', failure: 'notificationError' };
+
+export const createPhoneDevice = () => {
+  const zoneFor = createZoneCache();
+  return {
+    clock: () => ({ now: Date.now(), offsetAt: zoneFor(getTimeZone()) }),
+    appState: () => AppState.currentState,
+    onAppStateChange: listener => {
+      const subscription = AppState.addEventListener('change', listener);
+      return () => subscription.remove();
+    },
+    readPreferences: () => ({
+      languageTag: getLocales()[0].languageTag,
+      uses24HourClock: uses24HourClock(),
+      firstWeekday: firstWeekdayIn(getCountry()),
+      textScale: PixelRatio.getFontScale(),
+    }),
+    openSettings: () => Linking.openSettings(),
+    openUrl: url => Linking.openURL(url),
+    haptic: kind => trigger(HAPTICS[kind]),
+    hideSplash: () => BootSplash.hide({ fade: true }),
+  };
+};
