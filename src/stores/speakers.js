@@ -1,0 +1,42 @@
+import { createStore } from 'zustand/vanilla';
+import { hasFields, isInstant, isText } from '../storage/fields';
+
+const isSpeaker = hasFields({
+  deviceId: isText,
+  friendlyName: isText,
+  lastSeenAt: isInstant,
+});
+
+/** The speakers that were picked before, known by id and never by address. */
+export const createSpeakersStore = ({ speaker, storage, device }) => {
+  const record = storage.record('speakers', stored =>
+    Array.isArray(stored) ? stored.filter(isSpeaker) : [],
+  );
+  const store = createStore(() => ({ known: record.read() }));
+  const find = id => store.getState().known.find(each => each.deviceId === id);
+
+  const remember = ({ deviceId, friendlyName }) => {
+    const lastSeenAt = new Date(device.clock().now).toISOString();
+    const seen = { deviceId, friendlyName, lastSeenAt };
+    const others = store.getState().known.filter(k => k.deviceId !== deviceId);
+    const known = [...others, seen].sort((a, b) =>
+      a.friendlyName < b.friendlyName ? -1 : 1,
+    );
+    record.tryWrite(known);
+    store.setState({ known });
+  };
+
+  const followRenames = found =>
+    found
+      .filter(({ deviceId }) => find(deviceId))
+      .filter(each => each.friendlyName !== find(each.deviceId).friendlyName)
+      .forEach(remember);
+
+  return {
+    ...store,
+    remember,
+    checkAccess: speaker.checkAccess,
+    /** Gets ready to play, until the returned function is called. */
+    prepare: () => speaker.prepare(followRenames),
+  };
+};

@@ -1,0 +1,57 @@
+import { createStore } from 'zustand/vanilla';
+import { toSpokenText } from '../rules/text';
+import { Failure } from '../utils/Failure';
+import { withDeadline } from '../utils/withDeadline';
+import { speechDeadline } from './announcement';
+
+/** The phone's own voices, and "Listen on this phone". */
+export const createVoicesStore = ({ speaker, device, diagnostics }) => {
+  const store = createStore(() => ({ voices: null, listeningTo: null }));
+  let latest;
+
+  const load = async () => {
+    const voices = await speaker.listVoices().catch(() => {
+      diagnostics.record('voices.listFailed');
+      return [];
+    });
+    store.setState({
+      voices: [...voices].sort((a, b) => (a.name < b.name ? -1 : 1)),
+    });
+  };
+
+  const stopListening = () => {
+    latest = undefined;
+    store.setState({ listeningTo: null });
+    return speaker.stopListening();
+  };
+
+  /** `key` names the control that asked. Throws `noVoice` or `listenFailed`. */
+  const listen = async (key, { message, voiceLang, rate }) => {
+    const text = toSpokenText(message);
+    const spoken = (latest = speaker.listen(text, voiceLang, rate));
+    store.setState({ listeningTo: key });
+    try {
+      await withDeadline(spoken, speechDeadline(text), new Failure('timeout'));
+    } catch (error) {
+      if (latest !== spoken) return;
+      throw error?.code === 'noVoice' ? error : new Failure('listenFailed');
+    } finally {
+      if (latest === spoken) await stopListening();
+    }
+  };
+
+  return {
+    ...store,
+    load,
+    listen,
+    stopListening,
+    install: speaker.installVoices,
+    start: () =>
+      device.onAppStateChange(state => {
+        const { voices, listeningTo } = store.getState();
+        if (state === 'background' && listeningTo) return stopListening();
+        // A voice may have been installed while the app was away.
+        return state === 'active' && voices && load();
+      }),
+  };
+};
