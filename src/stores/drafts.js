@@ -1,0 +1,49 @@
+import { TEXT_UNIT_LIMIT } from '../constants/limits';
+import {
+  isHour,
+  isLanguageTag,
+  isMinute,
+  isRate,
+  isWeekdayList,
+} from '../rules/validation';
+import { hasFields, isText, orNull } from '../storage/fields';
+
+const isTypedText = text =>
+  typeof text === 'string' && text.length <= TEXT_UNIT_LIMIT;
+
+const isDraft = hasFields({
+  id: isText,
+  routineId: orNull(isText),
+  templateId: orNull(isText),
+  values: hasFields({
+    title: isTypedText,
+    message: isTypedText,
+    time: hasFields({ hour: isHour, minute: isMinute }),
+    weekdays: days => days?.length === 0 || isWeekdayList(days),
+    voiceLang: isLanguageTag,
+    rate: isRate,
+    speakerId: orNull(isText),
+  }),
+});
+
+/** What each open editor holds unsaved, so that a killed app loses none of it. */
+export const createDrafts = ({ storage }) => {
+  const record = storage.record('drafts', stored =>
+    Array.isArray(stored) ? stored.filter(isDraft) : [],
+  );
+  let drafts = record.read();
+
+  const replace = (id, ...next) => {
+    drafts = [...drafts.filter(draft => draft.id !== id), ...next];
+    record.tryWrite(drafts);
+  };
+  const find = id => drafts.find(draft => draft.id === id);
+
+  return {
+    all: () => drafts,
+    find,
+    /** Text past the hard limit is not kept; the draft before it stays. */
+    keep: draft => isDraft(draft) && replace(draft.id, draft),
+    discard: id => find(id) && replace(id),
+  };
+};
