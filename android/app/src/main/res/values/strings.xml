@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FamilyRoutine</string>
+    <string name="app_name">Family Routine Reminder</string>
 </resources>
