@@ -96,7 +96,12 @@ module.exports = [
   },
   { files: ['web/**'], languageOptions: { globals: globals.browser } },
   {
-    files: ['*.config.js', 'web/*.config.*', '{tests,scripts,bench}/**'],
+    files: [
+      '*.config.js',
+      'web/*.config.*',
+      '{tests,scripts,bench}/**',
+      'src/constants/{palette,type}.js',
+    ],
     languageOptions: { globals: globals.node },
   },
   {

@@ -5,5 +5,7 @@ export const PRODUCT_IDS = {
 };
 export const ANDROID_PACKAGE = 'app.familyroutine.reminder';
 // Where the texts in legal/ are hosted.
-export const TERMS_URL = 'https://family-routine-reminder.example/terms';
-export const PRIVACY_URL = 'https://family-routine-reminder.example/privacy';
+export const LEGAL_URLS = {
+  terms: 'https://family-routine-reminder.example/terms',
+  privacy: 'https://family-routine-reminder.example/privacy',
+};

@@ -6,6 +6,7 @@ import {
   today,
   weekdayOf,
 } from './localTime';
+import { sameDays } from './week';
 
 const firstLoudDay = routine =>
   routine.quietUntil ? dateToDay(routine.quietUntil) : 0;
@@ -62,3 +63,15 @@ export const findClash = (draft, routines) =>
       minuteOfDay(other) === minuteOfDay(draft) &&
       other.weekdays.some(weekday => draft.weekdays.includes(weekday)),
   );
+
+export const NOT_QUIET = { quietUntil: null, quietReason: null };
+
+/** A skip stands for one reminder, and a new schedule no longer has it. */
+export const withEdit = (routine, fields) => {
+  const edited = { ...routine, ...fields };
+  const sameSchedule =
+    minuteOfDay(edited) === minuteOfDay(routine) &&
+    sameDays(edited.weekdays, routine.weekdays);
+  const endsSkip = routine.quietReason === 'skip' && !sameSchedule;
+  return endsSkip ? { ...edited, ...NOT_QUIET } : edited;
+};

@@ -1,5 +1,6 @@
 import { openStorage } from '../storage/openStorage';
 import { createAnnouncementVolume } from './announcementVolume';
+import { createDetour } from './detour';
 import { createDiagnosticsStore } from './diagnostics';
 import { createDrafts } from './drafts';
 import { createEntitlementStore } from './entitlement';
@@ -22,6 +23,7 @@ const STORES = {
   diagnostics: createDiagnosticsStore,
   phone: createPhoneStore,
   toast: createToastStore,
+  detour: createDetour,
   drafts: createDrafts,
   entitlement: createEntitlementStore,
   plans: createPlansStore,

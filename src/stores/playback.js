@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { isLocked } from '../rules/freeLimit';
 import { Failure } from '../utils/Failure';
 import { createQueue } from '../utils/serialize';
 import { createAnnouncement } from './announcement';
@@ -29,7 +28,6 @@ export const createPlaybackStore = ({
   device,
   volume,
   routines,
-  entitlement,
   settings,
   speakers,
   diagnostics,
@@ -114,11 +112,7 @@ export const createPlaybackStore = ({
 
   /** Resolves when the announcement has ended, however it ended. */
   const play = routineId => {
-    const routine = routines.find(routineId);
-    if (!routine) throw new Failure('routineGone');
-    if (isLocked(routine, entitlement.getState().plusActive)) {
-      throw new Failure('plusRequired');
-    }
+    const routine = routines.requireUnlocked(routineId);
     const deviceId = routine.speakerId ?? settings.getState().selectedSpeakerId;
     const job = { routine, deviceId };
     const earlier = jobs.get(routineId);

@@ -8,13 +8,12 @@ import {
 import { MINUTE, SECOND } from '../constants/time';
 import { slotsInUse } from '../rules/cap';
 import { canAdd, hasFreeRoutine, isLocked } from '../rules/freeLimit';
-import { dayToDate, minuteOfDay } from '../rules/localTime';
-import { nextOccurrence } from '../rules/schedule';
+import { dayToDate } from '../rules/localTime';
+import { nextOccurrence, NOT_QUIET, withEdit } from '../rules/schedule';
 import { trimText } from '../rules/text';
 import { draftError } from '../rules/validation';
 import { Failure } from '../utils/Failure';
 
-const NOT_QUIET = { quietUntil: null, quietReason: null };
 const PAUSED = { status: 'paused', snoozeAt: null, ...NOT_QUIET };
 
 const editableFields = draft => {
@@ -31,9 +30,6 @@ const editableFields = draft => {
     speakerId: draft.speakerId ?? null,
   };
 };
-
-const sameSchedule = (a, b) =>
-  minuteOfDay(a) === minuteOfDay(b) && a.weekdays.join() === b.weekdays.join();
 
 /** Every action either stores its whole change or throws a Failure. */
 export const createRoutinesStore = ({ storage, entitlement, device }) => {
@@ -89,14 +85,16 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
     );
   };
 
-  /** Saves all of the drafts or none, and returns the new routines. */
-  const create = (drafts, { paused = false } = {}) => {
-    if (!canAdd(all(), plusActive(), drafts.length)) {
-      throw new Failure('plusRequired');
-    }
-    if (all().length + drafts.length > ROUTINE_LIMIT) {
+  const requireCanAdd = (count = 1) => {
+    if (!canAdd(all(), plusActive(), count)) throw new Failure('plusRequired');
+    if (all().length + count > ROUTINE_LIMIT) {
       throw new Failure('routineLimit', { limit: ROUTINE_LIMIT });
     }
+  };
+
+  /** Saves all of the drafts or none, and returns the new routines. */
+  const create = (drafts, { paused = false } = {}) => {
+    requireCanAdd(drafts.length);
     const createdAt = timestamp();
     const freeIsTaken = hasFreeRoutine(all());
     const created = drafts.map((draft, index) => ({
@@ -116,15 +114,8 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
 
   const update = (id, draft, { paused = false } = {}) => {
     const routine = unlocked(id);
-    const fields = editableFields(draft);
-    // A skip stands for one reminder, and a new schedule no longer has it.
-    const endsSkip =
-      routine.quietReason === 'skip' && !sameSchedule(routine, fields);
-    patch([routine], {
-      ...fields,
-      ...(endsSkip && NOT_QUIET),
-      ...(paused && PAUSED),
-    });
+    const edited = withEdit(routine, editableFields(draft));
+    patch([routine], { ...edited, ...(paused && PAUSED) });
   };
 
   const skipNext = id => {
@@ -147,6 +138,8 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
   return {
     ...store,
     find,
+    requireCanAdd,
+    requireUnlocked: unlocked,
     create,
     update,
     pause: id => patch([unlocked(id)], PAUSED),

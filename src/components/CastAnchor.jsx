@@ -1,0 +1,2 @@
+// Only Android needs a Cast button on screen to open the picker.
+export const CastAnchor = () => null;

@@ -1,0 +1,15 @@
+import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { ICONS } from '../constants/icons';
+import { useAppearance } from '../context/AppearanceContext';
+
+/** Decoration only: the control around it carries the name. */
+export const Icon = memo(function Icon({ name, tone = 'accent', size = 16 }) {
+  const { colors } = useAppearance();
+  return (
+    <View aria-hidden>
+      <FontAwesomeIcon icon={ICONS[name]} color={colors[tone]} size={size} />
+    </View>
+  );
+});

@@ -1,0 +1,33 @@
+import { Modal, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppearance } from '../context/AppearanceContext';
+
+/** Mount it to show it. A tap outside, or Android's back, closes it. */
+export const Overlay = ({ name, onClose, className, children }) => {
+  const { top } = useSafeAreaInsets();
+  const { reduceMotion } = useAppearance();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={name}
+      animationType={reduceMotion ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <View
+        className={`flex-1 items-center bg-scrim ${className}`}
+        style={{ paddingTop: top + 16 }}
+        onAccessibilityEscape={onClose}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="absolute inset-0"
+          onPress={onClose}
+        />
+        {children}
+      </View>
+    </Modal>
+  );
+};

@@ -1,0 +1,38 @@
+import { TextInput, View } from 'react-native';
+import { TYPE } from '../constants/type';
+import { Announced } from './Announced';
+import { useAppearance } from '../context/AppearanceContext';
+import { CapsLabel, Hint } from './Label';
+
+/** It has no maxLength, which would cut pasted text without a word. */
+export const TextField = ({ label, error, counter, onLayout, ...input }) => {
+  const { colors } = useAppearance();
+  return (
+    <View className="gap-2" onLayout={onLayout}>
+      <CapsLabel aria-hidden className="px-1">
+        {label}
+      </CapsLabel>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error}
+        maxFontSizeMultiplier={TYPE.body.maxScale}
+        placeholderTextColor={colors.soft}
+        selectionColor={colors.accent}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={`rounded-2xl border bg-card px-4 py-3 font-regular text-body text-ink ${error ? 'border-error' : 'border-hairline'} ${input.multiline ? 'max-h-56 min-h-32' : 'min-h-[52px]'}`}
+        {...input}
+      />
+      {(error || counter) && (
+        <View className="flex-row flex-wrap justify-end gap-x-3 px-1">
+          {error && (
+            <Announced size="small" tone="error" className="shrink grow">
+              {error}
+            </Announced>
+          )}
+          {counter && <Hint>{counter}</Hint>}
+        </View>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Label } from '../../components/Label';
+import { useStoreState } from '../../context/StoresContext';
+import { isReminding } from '../../rules/freeLimit';
+import { isOnBreak } from '../../rules/schedule';
+
+export const useStatus = (routine, plusActive) => {
+  const onBreak = useStoreState('phone', s => isOnBreak(routine, s.clock));
+  if (!isReminding(routine, plusActive)) return 'paused';
+  return onBreak ? 'break' : 'active';
+};
+
+export const StatusBadge = ({ status }) => {
+  const { t } = useTranslation();
+  const isActive = status === 'active';
+  return (
+    <View
+      className={`rounded-full px-2.5 py-0.5 ${isActive ? 'bg-tint' : 'bg-warningTint'}`}
+    >
+      <Label size="caps" weight="bold" tone={isActive ? 'accent' : 'warning'}>
+        {t(`badge.${status}`)}
+      </Label>
+    </View>
+  );
+};

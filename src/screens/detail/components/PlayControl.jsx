@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Hint } from '../../../components/Label';
+import { moveFocus } from '../../../components/moveFocus';
+import { useSpeakerName } from '../../../context/storeHooks';
+import { useStores } from '../../../context/StoresContext';
+import { useAttempt } from '../../hooks/useAttempt';
+
+const TALL = { minHeight: 68 };
+
+export const PlayControl = ({ routine, tap }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const { playback } = useStores();
+  const name = useSpeakerName(routine.speakerId);
+  const button = useRef(null);
+
+  useEffect(() => {
+    if (!tap) return undefined;
+    const focus = () => button.current && moveFocus(button.current);
+    focus();
+    // A screen reader moves to the top of a screen as it finishes arriving.
+    const stop = navigation.addListener('transitionEnd', () => {
+      stop();
+      focus();
+    });
+    return stop;
+  }, [navigation, tap]);
+
+  const where = name ? t('detail.playsOn', { name }) : t('detail.noSpeakerYet');
+  return (
+    <View className="gap-2">
+      <Button
+        ref={button}
+        label={t('detail.play')}
+        accessibilityHint={where}
+        icon="play"
+        style={TALL}
+        onPress={() => attempt(() => playback.play(routine.id))}
+      />
+      <Hint className="text-center">{where}</Hint>
+    </View>
+  );
+};

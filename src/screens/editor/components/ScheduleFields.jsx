@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Announced } from '../../../components/Announced';
+import { Card } from '../../../components/Card';
+import { Hint } from '../../../components/Label';
+import { Section } from '../../../components/Row';
+import { TimePicker } from '../../../components/TimePicker';
+import { useNow } from '../../../context/phoneHooks';
+import { useRoutines } from '../../../context/storeHooks';
+import { findClash, nextOccurrence, withEdit } from '../../../rules/schedule';
+import { weekdaysError } from '../../../rules/validation';
+import { describeInstant } from '../../../rules/wording';
+import { useEditorField } from '../useEditorField';
+import { WeekdayToggles } from './WeekdayToggles';
+
+const ScheduleNotes = ({ routineId, schedule }) => {
+  const { t } = useTranslation();
+  const now = useNow();
+  const routines = useRoutines();
+  const stored = routines.find(({ id }) => id === routineId);
+  const edited = stored ? withEdit(stored, schedule) : schedule;
+  const clash = findClash(edited, routines);
+  const when = describeInstant(nextOccurrence(edited, now.clock).at, now);
+
+  return (
+    <>
+      <Hint className="text-center">
+        {t(edited.status === 'paused' ? 'editor.paused' : 'editor.next', {
+          when,
+        })}
+      </Hint>
+      {clash && (
+        <Announced size="small" tone="warning" className="text-center">
+          {t('editor.clash', { title: clash.title })}
+        </Announced>
+      )}
+    </>
+  );
+};
+
+export const ScheduleFields = ({ routineId }) => {
+  const { t } = useTranslation();
+  const time = useEditorField('time');
+  const weekdays = useEditorField('weekdays', weekdaysError);
+
+  return (
+    <Section title={t('editor.when')}>
+      <Card className="gap-3 px-2 py-4">
+        <View className="items-center">
+          <TimePicker
+            name={t('editor.time')}
+            time={time.value}
+            onChange={time.onChange}
+          />
+        </View>
+        <WeekdayToggles value={weekdays.value} onChange={weekdays.onChange} />
+        {weekdays.value.length > 0 && (
+          <ScheduleNotes
+            routineId={routineId}
+            schedule={{ ...time.value, weekdays: weekdays.value }}
+          />
+        )}
+        {weekdays.error && (
+          <Announced size="small" tone="error" className="text-center">
+            {weekdays.error}
+          </Announced>
+        )}
+      </Card>
+    </Section>
+  );
+};

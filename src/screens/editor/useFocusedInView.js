@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+const MARGIN = 12;
+
+const createFollower = () => {
+  const layouts = {};
+  const scroll = { current: null };
+  let focused;
+  let offset = 0;
+  let viewport = Infinity;
+
+  const reveal = () => {
+    if (!layouts[focused]) return;
+    const { y, height } = layouts[focused];
+    const lowest = y + height + MARGIN - viewport;
+    // A field taller than the space shows its top.
+    const target = Math.min(Math.max(offset, lowest), y);
+    if (target !== offset) scroll.current?.scrollTo({ y: target });
+  };
+
+  return {
+    scrollProps: {
+      ref: scroll,
+      scrollEventThrottle: 50,
+      onScroll: ({ nativeEvent }) => {
+        offset = nativeEvent.contentOffset.y;
+      },
+      onLayout: ({ nativeEvent }) => {
+        viewport = nativeEvent.layout.height;
+        reveal();
+      },
+    },
+    fieldProps: name => ({
+      onLayout: ({ nativeEvent }) => {
+        layouts[name] = nativeEvent.layout;
+        if (focused === name) reveal();
+      },
+      onFocus: () => {
+        focused = name;
+      },
+      onBlur: () => {
+        if (focused === name) focused = undefined;
+      },
+    }),
+  };
+};
+
+/** Scrolls the focused field back into view when the keyboard takes its room. */
+export const useFocusedInView = () => useState(createFollower)[0];

@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { FlatList, View } from 'react-native';
+import { ScreenBody, ScreenFrame } from '../../components/Screen';
+import { useRoutines } from '../../context/storeHooks';
+import { inTimeOrder } from '../../rules/schedule';
+import { MusicNote } from '../components/MusicNote';
+import { ReminderBanner } from '../components/ReminderBanner';
+import { useReadyToPlay } from '../hooks/useReadyToPlay';
+import { AddButton } from './components/AddButton';
+import { BreakBanner, BreakButton } from './components/Break';
+import { EmptyState } from './components/EmptyState';
+import { Greeting } from './components/Greeting';
+import { NextUpCard, useNextUp } from './components/NextUpCard';
+import { DamageNotice, LapseNotice } from './components/Notices';
+import { RoutineCard } from './components/RoutineCard';
+import { TopBar } from './components/TopBar';
+
+// The bottom padding keeps the last card clear of the Add button.
+const LIST = { gap: 12, paddingHorizontal: 16, paddingBottom: 96 };
+
+const RoutineList = ({ routines }) => {
+  const sorted = useMemo(() => inTimeOrder(routines), [routines]);
+  const next = useNextUp(routines);
+
+  return (
+    <FlatList
+      data={sorted}
+      renderItem={({ item }) => (
+        <RoutineCard
+          routine={item}
+          nextAt={item === next?.routine ? next.at : undefined}
+        />
+      )}
+      ListHeaderComponent={
+        <View className="gap-4 pb-1 pt-2">
+          <Greeting />
+          <DamageNotice />
+          <LapseNotice />
+          <ReminderBanner />
+          <BreakBanner />
+          <MusicNote />
+          {next && routines.length > 1 && <NextUpCard {...next} />}
+        </View>
+      }
+      ListFooterComponent={BreakButton}
+      contentContainerStyle={LIST}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+      windowSize={7}
+    />
+  );
+};
+
+export const Home = () => {
+  const routines = useRoutines();
+  useReadyToPlay();
+
+  return (
+    <ScreenFrame>
+      <TopBar />
+      {routines.length > 0 ? (
+        <RoutineList routines={routines} />
+      ) : (
+        <ScreenBody>
+          <Greeting />
+          <DamageNotice />
+          <EmptyState />
+        </ScreenBody>
+      )}
+      {routines.length > 0 && <AddButton />}
+    </ScreenFrame>
+  );
+};

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/Button';
+import { useSpeakerName } from '../../../context/storeHooks';
+import { useStores } from '../../../context/StoresContext';
+import { useAttempt } from '../../hooks/useAttempt';
+
+export const PlayButton = ({
+  routine,
+  nameKey = 'home.play',
+  onPlay,
+  ...look
+}) => {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const { playback } = useStores();
+  const speaker = useSpeakerName(routine.speakerId);
+  return (
+    <IconButton
+      name={t(speaker ? `${nameKey}On` : nameKey, {
+        title: routine.title,
+        speaker,
+      })}
+      icon="play"
+      onPress={() => {
+        onPlay?.();
+        attempt(() => playback.play(routine.id));
+      }}
+      {...look}
+    />
+  );
+};

@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Label } from '../../../components/Label';
+import { Tile } from '../../../components/Tile';
+import { Touchable } from '../../../components/Touchable';
+import { emojiFor } from '../../../constants/templates';
+import { useLocale } from '../../../context/phoneHooks';
+import { usePlusActive, useSpeakerName } from '../../../context/storeHooks';
+import { useStoreState } from '../../../context/StoresContext';
+import { isLocked } from '../../../rules/freeLimit';
+import { dayOf, timeAt, today } from '../../../rules/localTime';
+import { weekStartingOn } from '../../../rules/week';
+import {
+  describeInstant,
+  describeSchedule,
+  formatTime,
+} from '../../../rules/wording';
+import { PlayStatus } from '../../components/PlayStatus';
+import { StatusBadge, useStatus } from '../../components/StatusBadge';
+import { PlayButton } from './PlayButton';
+
+const WeekdayChips = ({ weekdays, firstWeekday }) => {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-1">
+      {weekStartingOn(firstWeekday).map(day => {
+        const isOn = weekdays.includes(day);
+        return (
+          <Label
+            key={day}
+            size="caps"
+            weight={isOn ? 'bold' : 'regular'}
+            tone={isOn ? 'accent' : 'soft'}
+            className={`min-w-6 overflow-hidden rounded-xl border px-1 py-[3px] text-center ${isOn ? 'border-accent bg-tint' : 'border-transparent bg-transparent'}`}
+          >
+            {t(`days.letter.${day}`)}
+          </Label>
+        );
+      })}
+    </View>
+  );
+};
+
+/** The small facts under a routine. Each changes seldom, unlike the clock. */
+const useRemarks = (routine, nextAt, locked) => {
+  const { t } = useTranslation();
+  const speaker = useSpeakerName(routine.speakerId);
+  const playedAt = useStoreState('played', s => s.playedAt[routine.id]);
+  const next = useStoreState(
+    'phone',
+    s => nextAt && describeInstant(nextAt, s),
+  );
+  const played = useStoreState(
+    'phone',
+    ({ clock, uses24HourClock }) =>
+      playedAt &&
+      dayOf(clock, playedAt) === today(clock) &&
+      formatTime(timeAt(clock, playedAt), uses24HourClock),
+  );
+  return [
+    locked && t('badge.needsPlus'),
+    next && t('home.next', { when: next }),
+    played && t('home.played', { time: played }),
+    routine.speakerId && t('detail.playsOn', { name: speaker }),
+  ].filter(Boolean);
+};
+
+export const RoutineCard = memo(function RoutineCard({ routine, nextAt }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const plusActive = usePlusActive();
+  const status = useStatus(routine, plusActive);
+  const locked = isLocked(routine, plusActive);
+  const remarks = useRemarks(routine, nextAt, locked);
+  const name = [
+    routine.title,
+    describeSchedule(routine, locale),
+    t(`badge.${status}`),
+    ...remarks,
+  ].join(', ');
+
+  return (
+    <Card>
+      <Touchable
+        name={name}
+        onPress={() => navigation.navigate('Detail', { id: routine.id })}
+        className="gap-3 p-4"
+      >
+        <View className="min-h-11 flex-row items-center gap-3 pr-14">
+          <Tile emoji={emojiFor(routine)} />
+          <View className="flex-1">
+            <Label weight="bold">{routine.title}</Label>
+            <Label weight="medium" tone="soft">
+              {formatTime(routine, locale.uses24HourClock)}
+            </Label>
+          </View>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <WeekdayChips
+            weekdays={routine.weekdays}
+            firstWeekday={locale.firstWeekday}
+          />
+          <StatusBadge status={status} />
+        </View>
+        {remarks.length > 0 && (
+          <Label size="small" weight="medium" tone="soft">
+            {remarks.join(' · ')}
+          </Label>
+        )}
+      </Touchable>
+      <View className="absolute right-4 top-4">
+        <PlayButton
+          routine={routine}
+          size={44}
+          kind={locked ? 'neutral' : 'tinted'}
+          icon={locked ? 'lock' : 'play'}
+        />
+      </View>
+      <PlayStatus routine={routine} className="px-2 pb-2" />
+    </Card>
+  );
+});

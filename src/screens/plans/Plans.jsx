@@ -1,0 +1,86 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ButtonRow } from '../../components/Button';
+import { Heading, Hint, Label } from '../../components/Label';
+import { MessageCard } from '../../components/MessageCard';
+import { Screen } from '../../components/Screen';
+import { LEGAL_URLS } from '../../constants/store';
+import { usePlusActive } from '../../context/storeHooks';
+import { useStores } from '../../context/StoresContext';
+import { RestoreResult } from '../components/RestoreResult';
+import { useAttempt } from '../hooks/useAttempt';
+import { useDetour } from '../hooks/useDetour';
+import { Offer } from './components/Offer';
+
+const Paywall = () => {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const { plans, phone } = useStores();
+
+  useEffect(() => {
+    plans.load();
+  }, [plans]);
+
+  return (
+    <>
+      <View className="gap-1 px-1">
+        <Heading size="heading">{t('plans.heading')}</Heading>
+        <Label tone="soft">{t('plans.text')}</Label>
+      </View>
+      <Offer />
+      <RestoreResult />
+      <ButtonRow className="justify-center">
+        <Button
+          isSmall
+          kind="card"
+          label={t('plans.restore')}
+          onPress={plans.restore}
+        />
+        {Object.entries(LEGAL_URLS).map(([name, url]) => (
+          <Button
+            key={name}
+            isSmall
+            role="link"
+            kind="card"
+            label={t(`plans.${name}`)}
+            onPress={() => attempt(() => phone.openUrl(url))}
+          />
+        ))}
+      </ButtonRow>
+      <Hint className="text-center">{t('plans.restoreNote')}</Hint>
+    </>
+  );
+};
+
+export const Plans = () => {
+  const { t } = useTranslation();
+  const { toast } = useStores();
+  const plusActive = usePlusActive();
+  const { hasInterrupted, carryOn } = useDetour();
+  const shouldCarryOn = useIsFocused() && plusActive && hasInterrupted;
+
+  useEffect(() => {
+    if (!shouldCarryOn) return;
+    toast.show(t('plans.success.title'));
+    carryOn();
+  }, [shouldCarryOn, carryOn, toast, t]);
+
+  // Subscribe is never offered with Plus: on Play it would buy a second plan.
+  return (
+    <Screen title={t('plans.title')}>
+      {plusActive ? (
+        <MessageCard
+          icon="done"
+          title={t('plans.success.title')}
+          text={t('plans.success.text')}
+        >
+          <Button label={t('common.done')} onPress={carryOn} />
+        </MessageCard>
+      ) : (
+        <Paywall />
+      )}
+    </Screen>
+  );
+};

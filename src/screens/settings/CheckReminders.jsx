@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { LinkRow, Row, RowGroup } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { REMINDER_CAP } from '../../constants/limits';
+import { useNow } from '../../context/phoneHooks';
+import { useRoutines } from '../../context/storeHooks';
+import { useStores, useStoreState } from '../../context/StoresContext';
+import { slotsInUse } from '../../rules/cap';
+import { useAttempt } from '../hooks/useAttempt';
+import { returnHome } from '../routes';
+
+export const CheckReminders = ({ navigation }) => {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const { reminders, toast, drafts } = useStores();
+  const status = useStoreState('reminders', state => state);
+  const used = slotsInUse(useRoutines(), useNow().clock.now);
+
+  const checks = {
+    notifications: status.allowed,
+    channel: !status.channelMuted,
+    exactAlarms: status.exactAlarms,
+    battery: !status.batteryRestricted,
+  };
+  const sendTest = async () => {
+    const canAppear = checks.notifications && checks.channel;
+    if (canAppear) await reminders.sendTest();
+    toast.show(t(canAppear ? 'check.testSent' : 'check.testBlocked'));
+  };
+
+  return (
+    <Screen title={t('check.title')}>
+      <RowGroup>
+        {Object.entries(checks).map(([topic, isFine]) =>
+          isFine ? (
+            <Row key={topic} icon="done" title={t(`check.${topic}.ok`)} />
+          ) : (
+            <LinkRow
+              key={topic}
+              icon="warning"
+              title={t(`check.${topic}.bad`)}
+              detail={t(`check.${topic}.why`)}
+              onPress={() => attempt(() => reminders.fix(topic))}
+            />
+          ),
+        )}
+        <LinkRow
+          icon={used < REMINDER_CAP ? 'list' : 'warning'}
+          title={t('check.inUse', { used, cap: REMINDER_CAP })}
+          detail={t('check.inUseDetail')}
+          onPress={() => returnHome(navigation, drafts, {})}
+        />
+      </RowGroup>
+      <Button
+        label={t('check.test')}
+        icon="bell"
+        onPress={() => attempt(sendTest)}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { LinkRow, RowGroup } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { useStoreState } from '../../context/StoresContext';
+import { RestoreResult } from '../components/RestoreResult';
+import { SoundRows, VoiceRows } from './components/AnnouncementRows';
+import { SubscriptionRows } from './components/SubscriptionRows';
+
+const permissionOf = ({ allowed, asked }) => {
+  if (allowed) return 'on';
+  return asked ? 'off' : 'unasked';
+};
+
+export const Settings = ({ navigation }) => {
+  const { t } = useTranslation();
+  const permission = useStoreState('reminders', permissionOf);
+
+  return (
+    <Screen title={t('settings.title')}>
+      <SoundRows />
+      <VoiceRows />
+      <RowGroup title={t('settings.reminders')}>
+        <LinkRow
+          icon={permission === 'off' ? 'bellOff' : 'bell'}
+          title={t('check.title')}
+          detail={t(`settings.notifications.${permission}`)}
+          onPress={() => navigation.navigate('CheckReminders')}
+        />
+      </RowGroup>
+      <SubscriptionRows />
+      <RestoreResult />
+      <RowGroup title={t('settings.app')}>
+        <LinkRow
+          icon="shield"
+          title={t('settings.about')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+};

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Hint, Label } from '../../components/Label';
+import { Screen } from '../../components/Screen';
+import { TEMPLATE_SETS } from '../../constants/templates';
+import { usePlusActive } from '../../context/storeHooks';
+import { useStores } from '../../context/StoresContext';
+import { templateDraft } from '../../rules/drafts';
+import { CapDialog } from '../components/CapDialog';
+import { LeaveGuard } from '../components/LeaveGuard';
+import { useSave } from '../hooks/useSave';
+import { returnHome } from '../routes';
+import { SetItem } from './components/SetItem';
+
+const startingItems = (setId, { routines, settings }) =>
+  TEMPLATE_SETS[setId].items.map(id => {
+    const exists = routines.getState().routines.some(r => r.templateId === id);
+    const draft = templateDraft(id, settings.getState());
+    return { draft, exists, isWanted: !exists };
+  });
+
+export const SetReview = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const plusActive = usePlusActive();
+  const { setId, isChanged = false } = route.params;
+  const [items, setItems] = useState(() => startingItems(setId, stores));
+
+  const wanted = items.filter(item => item.isWanted);
+  const ticked = plusActive ? wanted : wanted.slice(0, 1);
+
+  const change = next => {
+    setItems(items.map(next));
+    navigation.setParams({ isChanged: true });
+  };
+  // Without Plus, ticking one unticks the rest.
+  const toggle = item =>
+    change(each =>
+      each === item
+        ? { ...each, isWanted: !ticked.includes(item) }
+        : { ...each, isWanted: plusActive && each.isWanted },
+    );
+  const setTime = (item, time) =>
+    change(each =>
+      each === item ? { ...each, draft: { ...each.draft, ...time } } : each,
+    );
+
+  const { save, isSaved, capDialog } = useSave({
+    store: options =>
+      stores.routines.create(
+        ticked.map(item => item.draft),
+        options,
+      ),
+    onSaved: ({ length }) => {
+      returnHome(navigation, stores.drafts, { leavingKey: route.key });
+      stores.toast.show(t('set.saved', { count: length }));
+    },
+  });
+
+  const footer = (
+    <>
+      {ticked.length === 0 && (
+        <Hint className="text-center">{t('set.noneTicked')}</Hint>
+      )}
+      <Button
+        label={t('common.save')}
+        disabled={ticked.length === 0}
+        onPress={save}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t(`templates.sets.${setId}`)} footer={footer}>
+      {plusActive ? (
+        <Label tone="soft" className="px-1">
+          {t('set.intro')}
+        </Label>
+      ) : (
+        <Banner
+          tone="accent"
+          icon="plus"
+          title={t('set.pickOne')}
+          text={t('set.pickOneWhy')}
+          actions={[
+            {
+              label: t('banners.lapse.action'),
+              onPress: () => {
+                stores.detour.begin(() => {});
+                navigation.navigate('Plans');
+              },
+            },
+          ]}
+        />
+      )}
+      {items.map(item => (
+        <SetItem
+          key={item.draft.templateId}
+          draft={item.draft}
+          exists={item.exists}
+          isTicked={ticked.includes(item)}
+          onToggle={() => toggle(item)}
+          onTime={time => setTime(item, time)}
+        />
+      ))}
+      {capDialog && <CapDialog {...capDialog} />}
+      <LeaveGuard isChanged={isChanged} isSaved={isSaved} />
+    </Screen>
+  );
+};

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+import { CapsLabel } from '../../components/Label';
+import { ScreenFrame, ScreenHeader } from '../../components/Screen';
+import { TEMPLATE_SECTIONS, TEMPLATE_SETS } from '../../constants/templates';
+import { SetCard, TemplateCard } from './components/TemplateCard';
+
+const SECTIONS = [
+  {
+    key: 'sets',
+    data: Object.entries(TEMPLATE_SETS).map(([id, set]) => ({ id, ...set })),
+    renderItem: ({ item }) => <SetCard set={item} />,
+  },
+  ...TEMPLATE_SECTIONS.map(({ id, templates }) => ({
+    key: id,
+    data: templates,
+    renderItem: ({ item }) => <TemplateCard template={item} />,
+  })),
+];
+
+const LIST = { paddingHorizontal: 16, paddingBottom: 32 };
+
+export const Templates = () => {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame>
+      <ScreenHeader title={t('templates.title')} />
+      <SectionList
+        sections={SECTIONS}
+        renderSectionHeader={({ section }) => (
+          <CapsLabel role="heading" aria-level={2} className="px-1 pb-2 pt-3">
+            {t(`templates.sections.${section.key}`)}
+          </CapsLabel>
+        )}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={LIST}
+        initialNumToRender={10}
+        maxToRenderPerBatch={6}
+      />
+    </ScreenFrame>
+  );
+};

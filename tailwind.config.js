@@ -1,0 +1,40 @@
+const { PALETTE } = require('./src/constants/palette');
+const { TYPE } = require('./src/constants/type');
+
+const mapEntries = (object, map) =>
+  Object.fromEntries(Object.entries(object).map(map));
+
+const variables = colors =>
+  mapEntries(colors, ([name, value]) => [`--${name}`, value]);
+
+module.exports = {
+  content: ['./src/**/*.{js,jsx}'],
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      scrim: 'rgba(0, 0, 0, 0.5)',
+      ...mapEntries(PALETTE.light, ([name]) => [name, `var(--${name})`]),
+    },
+    fontFamily: {
+      regular: ['RedditSans-Regular'],
+      medium: ['RedditSans-Medium'],
+      bold: ['RedditSans-Bold'],
+    },
+    // Each weight is a font file of its own.
+    fontWeight: {},
+    fontSize: mapEntries(TYPE, ([name, { size, line }]) => [
+      name,
+      [`${size}px`, `${line}px`],
+    ]),
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ':root': variables(PALETTE.light),
+        '@media (prefers-color-scheme: dark)': {
+          ':root': variables(PALETTE.dark),
+        },
+      }),
+  ],
+};
