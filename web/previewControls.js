@@ -1,0 +1,66 @@
+import { DEFAULT_WORLD } from '../src/services/standInWorld';
+
+export const CHOICES = {
+  speaker: ['ok', 'missing', 'silent', 'fails'],
+  store: ['ok', 'slow', 'fails', 'unavailable'],
+};
+
+const isAllowed = (key, value) => {
+  if (key === 'textScale') return value >= 1 && value <= 2;
+  if (CHOICES[key]) return CHOICES[key].includes(value);
+  return key in DEFAULT_WORLD && typeof value === 'boolean';
+};
+
+/** `window.preview`: docs/preview.md. */
+export const createPreviewControls = ({ world, services, stores }) => {
+  const { device, scheduler, speaker } = services;
+
+  const change = async changes => {
+    world.setState(changes);
+    await scheduler.deliverDue();
+    await device.simulateAppState('active');
+  };
+
+  const pending = async () => {
+    await scheduler.deliverDue();
+    await stores.reminders.sync();
+    return world
+      .getState()
+      .pendingReminders.map(({ routineId, weekday, hour, minute, at }) => ({
+        routineId,
+        weekday,
+        hour,
+        minute,
+        nextAt: new Date(at).toISOString(),
+      }))
+      .sort((a, b) => a.nextAt.localeCompare(b.nextAt));
+  };
+
+  return {
+    set: async changes => {
+      for (const [key, value] of Object.entries(changes)) {
+        if (!isAllowed(key, value)) {
+          throw new Error(`preview.set: ${key} cannot be ${value}`);
+        }
+      }
+      await change(changes);
+    },
+    pending,
+    tap: (routineId, { cold = false } = {}) => {
+      if (!cold) return scheduler.simulateTap(routineId);
+      world.setState({ tappedRoutineId: routineId });
+      // Later, so that whoever called gets an answer first.
+      setTimeout(() => location.reload());
+      return undefined;
+    },
+    heard: () => world.getState().heard,
+    audioFiles: speaker.audioFileCount,
+    jump: async () => {
+      const [next] = await pending();
+      if (!next) return;
+      const ahead = Date.parse(next.nextAt) - device.clock().now;
+      await change({ clockOffsetMs: world.getState().clockOffsetMs + ahead });
+    },
+    resetClock: () => change({ clockOffsetMs: 0 }),
+  };
+};
