@@ -17,21 +17,23 @@ export const Dialog = ({
 }) => (
   <Overlay name={title} onClose={onCancel} className="justify-center px-4 pb-4">
     <View className="w-full max-w-[340px] shrink rounded-3xl bg-card">
-      <ScrollView contentContainerClassName="gap-2 p-5">
+      <ScrollView tabIndex={0} contentContainerClassName="gap-2 p-5">
         <Medallion icon={icon} isDanger={isDanger} />
         <Heading size="header" className="mt-1 text-center">
           {title}
         </Heading>
-        <Label tone="soft" className="mb-3 text-center">
+        <Label tone="soft" className="text-center">
           {text}
         </Label>
+      </ScrollView>
+      <View className="gap-2 px-5 pb-5">
         <Button label={cancelLabel} kind="neutral" onPress={onCancel} />
         <Button
           label={confirmLabel}
           kind={isDanger ? 'danger' : 'primary'}
           onPress={onConfirm}
         />
-      </ScrollView>
+      </View>
     </View>
   </Overlay>
 );

@@ -1,12 +1,13 @@
 import { TextInput, View } from 'react-native';
 import { TYPE } from '../constants/type';
-import { Announced } from './Announced';
 import { useAppearance } from '../context/AppearanceContext';
+import { Announced } from './Announced';
 import { CapsLabel, Hint } from './Label';
 
 /** It has no maxLength, which would cut pasted text without a word. */
 export const TextField = ({ label, error, counter, onLayout, ...input }) => {
-  const { colors } = useAppearance();
+  const { colors, isLargeText } = useAppearance();
+  const tall = isLargeText ? 'max-h-64 min-h-48' : 'max-h-56 min-h-32';
   return (
     <View className="gap-2" onLayout={onLayout}>
       <CapsLabel aria-hidden className="px-1">
@@ -20,7 +21,7 @@ export const TextField = ({ label, error, counter, onLayout, ...input }) => {
         placeholderTextColor={colors.soft}
         selectionColor={colors.accent}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-2xl border bg-card px-4 py-3 font-regular text-body text-ink ${error ? 'border-error' : 'border-hairline'} ${input.multiline ? 'max-h-56 min-h-32' : 'min-h-[52px]'}`}
+        className={`rounded-2xl border bg-card px-4 py-3 font-regular text-body text-ink ${error ? 'border-error' : 'border-hairline'} ${input.multiline ? tall : 'min-h-[52px]'}`}
         {...input}
       />
       {(error || counter) && (

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '../constants/time';
 import { useStores, useStoreState } from '../context/StoresContext';
 import { Announced } from './Announced';
-import { Card } from './Card';
 
 const SHOWN_FOR = 6 * SECOND;
 // Clear of a footer's button and of Add.
@@ -26,9 +25,11 @@ export const Toast = () => {
       className="absolute inset-x-4 items-center"
       style={{ bottom: bottom + LIFT, pointerEvents: 'none' }}
     >
-      <Card className="max-w-full border border-accent px-4 py-3">
-        <Announced weight="medium">{toast.text}</Announced>
-      </Card>
+      <View className="max-w-full rounded-2xl bg-ink px-4 py-3">
+        <Announced tone="onAccent" weight="medium">
+          {toast.text}
+        </Announced>
+      </View>
     </View>
   );
 };

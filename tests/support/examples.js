@@ -1,4 +1,4 @@
-import { SCHOOL_DAYS } from '../../src/constants/weekdays';
+import { EVERY_DAY, SCHOOL_DAYS } from '../../src/constants/weekdays';
 
 export const aDraft = changes => ({
   title: 'Shoes on',
@@ -10,3 +10,16 @@ export const aDraft = changes => ({
   rate: 0.5,
   ...changes,
 });
+
+/** Saves routines, and lets the reminder step run. */
+export const saveRoutines = async ({ stores }, ...changes) => {
+  const saved = stores.routines.create(changes.map(aDraft));
+  await jest.advanceTimersByTimeAsync(0);
+  return saved;
+};
+
+/** Daily routines that take 63 of the 64 reminders. */
+export const SIXTY_THREE = Array.from({ length: 9 }, (_, minute) => ({
+  minute,
+  weekdays: EVERY_DAY,
+}));

@@ -1,5 +1,23 @@
 import fc from 'fast-check';
+import { NativeModules } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { installNativeModules } from '../fakes/bridge';
+import { wipeFiles } from '../fakes/files';
 
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('../fakes/bridge').createFsPackage(
+    require('../fakes/files').PHONE_PATHS,
+  ),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+installNativeModules(NativeModules);
 fc.configureGlobal({ seed: 20270106 });
 
-afterEach(() => global.setTimeZone());
+afterEach(() => {
+  global.setTimeZone();
+  wipeFiles();
+});

@@ -10,7 +10,7 @@ export const createCastDiscovery = () => {
     let isWatching = true;
     watchers += 1;
     // A search that fails looks like an empty network, which has its message.
-    discovery.startDiscovery().catch(() => {});
+    const starting = discovery.startDiscovery().catch(() => {});
     discovery.getDevices().then(
       devices => isWatching && onDevices(devices),
       () => {},
@@ -20,7 +20,9 @@ export const createCastDiscovery = () => {
       isWatching = false;
       subscription.remove();
       watchers -= 1;
-      if (watchers === 0) discovery.stopDiscovery().catch(() => {});
+      starting
+        .then(() => watchers === 0 && discovery.stopDiscovery())
+        .catch(() => {});
     };
   };
 

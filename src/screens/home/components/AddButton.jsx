@@ -31,7 +31,7 @@ export const AddButton = () => {
 
   return (
     <View>
-      <View className="absolute bottom-5 right-5">
+      <View className="absolute bottom-4 right-4 rounded-full bg-card p-[3px]">
         <IconButton
           name={t('home.add')}
           icon="add"
