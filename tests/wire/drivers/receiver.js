@@ -1,0 +1,102 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { Server } from 'castv2';
+import { sleep } from '../../../src/utils/sleep';
+import { get, LOOPBACK } from './http';
+
+const MEDIA = 'urn:x-cast:com.google.cast.media';
+const APP = {
+  appId: 'CC1AD845',
+  displayName: 'Default Media Receiver',
+  sessionId: 'session',
+  transportId: 'transport',
+  namespaces: [{ name: MEDIA }],
+};
+
+const selfSignedPem = openssl =>
+  execFileSync(
+    openssl,
+    'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=receiver -keyout - -out -'.split(
+      ' ',
+    ),
+    { stdio: ['ignore', 'pipe', 'ignore'] },
+  );
+
+/** A CASTV2 receiver on loopback. It fetches what it is given and "plays" it. */
+export const startReceiver = async openssl => {
+  const pem = selfSignedPem(openssl);
+  const server = new Server({ key: pem, cert: pem, noDelay: true });
+  const state = { applications: [], volume: { level: 0.3, muted: false } };
+  let mediaSessionId = 0;
+
+  const receiver = {
+    launchMs: 0,
+    // Left undefined, a clip plays until `finish` is called.
+    playMs: undefined,
+    launches: 0,
+    loads: [],
+    files: [],
+    close: () => once((server.close(), server.server), 'close'),
+  };
+
+  const statusMessage = () => ({ type: 'RECEIVER_STATUS', status: state });
+  const mediaMessage = status => ({
+    type: 'MEDIA_STATUS',
+    status: [{ mediaSessionId, ...status }],
+  });
+
+  const load = async ({ media }, reply, broadcast) => {
+    const report = (playerState, more) =>
+      broadcast(mediaMessage({ playerState, ...more }));
+    mediaSessionId += 1;
+    receiver.loads.push(media);
+    receiver.finish = (idleReason = 'FINISHED') =>
+      report('IDLE', { idleReason });
+    reply(mediaMessage({ playerState: 'BUFFERING', media }));
+    if (receiver.neverFetches) return;
+    const { status, body } = await get(media.contentId);
+    if (status !== 200) return report('IDLE', { idleReason: 'ERROR', media });
+    receiver.files.push(body);
+    report('PLAYING', { media });
+    if (receiver.playMs !== undefined)
+      setTimeout(receiver.finish, receiver.playMs);
+  };
+
+  const answerDevice = async (request, reply) => {
+    if (request.type === 'LAUNCH') {
+      await sleep(receiver.launchMs);
+      receiver.launches += 1;
+      state.applications = [APP];
+    }
+    if (request.type === 'STOP') state.applications = [];
+    if (request.type === 'SET_VOLUME')
+      Object.assign(state.volume, request.volume);
+    reply(statusMessage());
+  };
+
+  server.on('message', (client, source, destination, namespace, text) => {
+    const request = JSON.parse(text);
+    const send = (to, message) =>
+      server.clients[client] &&
+      server.send(client, destination, to, namespace, JSON.stringify(message));
+    const reply = message =>
+      send(source, { ...message, requestId: request.requestId });
+
+    if (request.type === 'PING') reply({ type: 'PONG' });
+    if (namespace.endsWith('.receiver')) answerDevice(request, reply);
+    if (namespace !== MEDIA) return;
+    if (request.type === 'LOAD')
+      load(request, reply, message => send('*', message));
+    if (request.type === 'GET_STATUS')
+      reply({ type: 'MEDIA_STATUS', status: [] });
+    if (request.type === 'STOP')
+      reply(mediaMessage({ playerState: 'IDLE', idleReason: 'CANCELLED' }));
+  });
+  // A sender may drop its connection without closing it.
+  server.server.on('secureConnection', socket => socket.on('error', () => {}));
+
+  await new Promise(resolve => server.listen(0, LOOPBACK, resolve));
+  // castv2 loads its schema in the background, and throws until it has.
+  await sleep(200);
+  return Object.assign(receiver, { port: server.server.address().port });
+};

@@ -1,0 +1,44 @@
+import { promisify } from 'node:util';
+import { Client, DefaultMediaReceiver } from 'castv2-client';
+import { LOOPBACK } from './http';
+
+const call = (object, method, ...args) =>
+  promisify(object[method]).apply(object, args);
+
+// As react-native-google-cast words a media status.
+const toLibraryStatus = ({ playerState, idleReason, media }) => ({
+  playerState: playerState.toLowerCase(),
+  idleReason: idleReason?.toLowerCase(),
+  mediaInfo: media ?? null,
+});
+
+/** The Cast SDK's side of the wire, as a speaker for the Cast fake to open. */
+export const createWireSpeaker = ({ port }) => ({
+  deviceId: 'wire',
+  friendlyName: 'Kitchen',
+  ipAddress: LOOPBACK,
+  open: async ({ onMediaStatus, onClosed }) => {
+    const client = new Client();
+    client.on('error', onClosed);
+    await call(client, 'connect', { host: LOOPBACK, port });
+    client.client.socket.setNoDelay(true);
+    const player = await call(client, 'launch', DefaultMediaReceiver);
+    player.on('status', status => onMediaStatus(toLibraryStatus(status)));
+
+    return {
+      load: async mediaInfo => {
+        const media = { ...mediaInfo, streamType: 'BUFFERED' };
+        player.media.currentSession = await call(player, 'load', media, {
+          autoplay: true,
+        });
+      },
+      stop: () => call(player, 'stop'),
+      readVolume: () => call(client, 'getVolume'),
+      setVolume: level => call(client, 'setVolume', { level }),
+      close: async () => {
+        await call(client, 'stop', player);
+        client.close();
+      },
+    };
+  },
+});
