@@ -15,6 +15,9 @@ jest.mock(
 );
 
 installNativeModules(NativeModules);
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${picker}Picker`] = {};
+}
 fc.configureGlobal({ seed: 20270106 });
 
 afterEach(() => {

@@ -1,0 +1,59 @@
+import { listLicences } from '../../scripts/list-licences';
+import licences from '../../src/constants/licences.json';
+import { chooseVoice } from '../../src/rules/voices';
+import { firstWeekdayIn } from '../../src/rules/week';
+import {
+  describeInstant,
+  describePeriod,
+  describeWeekdays,
+} from '../../src/rules/wording';
+
+const clock = { now: Date.parse('2027-03-08T23:00Z'), offsetAt: () => 0 };
+
+test.each([
+  ['2027-03-08T23:30Z', false, 'Today at 11:30 PM'],
+  ['2027-03-09T00:00Z', false, 'Tomorrow at 12:00 AM'],
+  ['2027-03-14T07:05Z', true, 'Sunday at 07:05'],
+  ['2027-03-15T18:30Z', true, 'Monday, March 15 at 18:30'],
+])('%s reads naturally (24 hours: %s)', (at, uses24HourClock, words) => {
+  expect(describeInstant(Date.parse(at), { clock, uses24HourClock })).toBe(
+    words,
+  );
+});
+
+test.each([
+  ['US', 'Sun, Mon, Sat'],
+  ['DE', 'Mon, Sat, Sun'],
+  ['EG', 'Sat, Sun, Mon'],
+])('weekdays are in the order used in %s', (region, words) => {
+  expect(describeWeekdays([1, 6, 7], firstWeekdayIn(region))).toBe(words);
+});
+
+test("the stores' periods are put in words", () => {
+  expect(['P1W', 'P14D', 'P1Y2M'].map(describePeriod)).toEqual([
+    '1 week',
+    '14 days',
+    undefined,
+  ]);
+});
+
+test('a natural voice of the right region is preferred, and any region beats none', () => {
+  const voices = [
+    {
+      id: 'com.apple.speech.synthesis.voice.Bells',
+      language: 'en-US',
+      quality: 300,
+    },
+    { id: 'daniel', language: 'en-GB', quality: 500 },
+    { id: 'samantha', language: 'en-US', quality: 300 },
+    { id: 'hebrew', language: 'iw-IL', quality: 300 },
+  ];
+  const chosen = ['en-US', 'en-DE', 'he-IL', 'fr'].map(
+    tag => chooseVoice(voices, tag)?.id,
+  );
+  expect(chosen).toEqual(['samantha', 'daniel', 'hebrew', undefined]);
+});
+
+test('the list of licences is current: run scripts/list-licences.js', () => {
+  expect(licences).toEqual(listLicences());
+});

@@ -1,0 +1,86 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import {
+  notificationOf,
+  openApp,
+  pass,
+  shows,
+  tap,
+  type,
+} from '../support/app';
+import { saveRoutines } from '../support/examples';
+import { createPhone } from '../support/phone';
+
+const PLAY = 'Play This Announcement';
+
+let phone;
+let routine;
+beforeEach(async () => {
+  phone = createPhone({ plus: true });
+  await phone.launch();
+  [routine] = await saveRoutines(phone, {});
+  await phone.pick(phone.kitchen);
+  await phone.kill();
+  AccessibilityInfo.sendAccessibilityEvent.mockClear();
+});
+
+const press = (route, target = routine) =>
+  act(() => phone.handlers[route](phone.notifee.press(notificationOf(target))));
+
+test('A9: a tap that comes early, and twice, opens Detail once and plays nothing', async () => {
+  phone.boot();
+  phone.notifee.launchedBy = notificationOf(routine);
+  await press('background');
+  await openApp(phone);
+  expect(shows(PLAY)).toBe(true);
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+    expect.anything(),
+    'focus',
+  );
+
+  await tap('Back');
+  await press('foreground');
+  await pass(5000);
+  expect([shows(PLAY), shows('Good morning')]).toEqual([false, true]);
+  expect([phone.cast.isSearching, phone.kitchen.launches]).toEqual([true, 0]);
+});
+
+test('the same reminder can be tapped again later', async () => {
+  await openApp(phone);
+  await press('foreground');
+  await tap('Back');
+  await pass(5000);
+  await press('foreground');
+  expect(shows(PLAY)).toBe(true);
+});
+
+test('A10: a tap for a deleted routine gives Home and a note', async () => {
+  await openApp(phone);
+  await tap('Settings');
+  await press('foreground', { id: 'deleted' });
+  expect([
+    shows('Good morning'),
+    shows('That routine has been deleted.'),
+  ]).toEqual([true, true]);
+});
+
+test('A10: a tap while the editor has unsaved text does not lose it', async () => {
+  await openApp(phone);
+  await tap(/^Shoes on,/);
+  await tap('Edit');
+  await type('Message', 'Half a thou');
+  await press('foreground');
+  expect(shows(PLAY)).toBe(true);
+  await tap('Edit');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thou');
+});
+
+test('A11: reopening from the icon does not jump to Detail again', async () => {
+  phone.notifee.launchedBy = notificationOf(routine);
+  await openApp(phone);
+  expect(shows(PLAY)).toBe(true);
+  screen.unmount();
+  await pass(60_000);
+  await openApp(phone);
+  expect(shows(PLAY)).toBe(false);
+});

@@ -1,0 +1,135 @@
+import { aDraft, saveRoutines } from '../support/examples';
+import { createMemoryDisks } from '../support/memoryDisks';
+import { createPhone } from '../support/phone';
+
+let phone;
+let saved;
+beforeEach(async () => {
+  phone = createPhone({ plus: true });
+  await phone.launch();
+  saved = await saveRoutines(phone, { title: 'One' }, { title: 'Two' });
+});
+
+const relaunch = async () => (await phone.launch()).routines.getState();
+const rewrite = (disk, change) =>
+  disk.set('routines', change(disk.getString('routines')));
+const cutShort = text => text.slice(0, 200);
+const spoilSecond = text => text.replace('"title":"Two"', '"title":7');
+
+test('a change is one write of the routines', () => {
+  const write = jest.spyOn(phone.disks.main, 'set');
+  phone.stores.routines.create([aDraft(), aDraft(), aDraft()]);
+  expect(write.mock.calls.map(([key]) => key)).toEqual(['routines']);
+});
+
+test.each([
+  ['was cut off mid-write', cutShort],
+  ['has one damaged routine', spoilSecond],
+])(
+  'a value that %s is mended from the last good copy, and reported',
+  async (_, damage) => {
+    rewrite(phone.disks.main, damage);
+    expect(await relaunch()).toEqual({
+      routines: saved,
+      damage: [expect.objectContaining({ recovered: true })],
+    });
+  },
+);
+
+test('a main file that is gone altogether is restored from the copy', async () => {
+  phone = createPhone({
+    disks: createMemoryDisks({ spare: phone.disks.spare.contents() }),
+  });
+  expect((await relaunch()).routines).toEqual(saved);
+});
+
+test('a routine damaged in both copies is set aside, and takes no other with it', async () => {
+  [phone.disks.main, phone.disks.spare].forEach(disk =>
+    rewrite(disk, spoilSecond),
+  );
+  expect(await relaunch()).toMatchObject({
+    routines: [saved[0]],
+    damage: [{ recovered: false }],
+  });
+
+  await saveRoutines(phone, {});
+  expect((await relaunch()).damage).toHaveLength(1);
+  phone.stores.routines.dismissDamage();
+  expect((await relaunch()).damage).toEqual([]);
+  expect(phone.disks.main.getString('routines.setAside')).toContain(
+    saved[1].id,
+  );
+});
+
+test('a kill between the two copies loses nothing', async () => {
+  phone.disks.spare.full = true;
+  const added = await saveRoutines(phone, {});
+  expect(await relaunch()).toEqual({
+    routines: [...saved, ...added],
+    damage: [],
+  });
+});
+
+test('a full disk refuses a change whole, and the app still opens', async () => {
+  phone.disks.main.full = true;
+  expect(() => phone.stores.routines.create([aDraft()])).toThrow('storageFull');
+  expect(() => phone.stores.routines.remove(saved[0].id)).toThrow(
+    'storageFull',
+  );
+  expect(phone.stores.routines.getState().routines).toEqual(saved);
+  expect((await relaunch()).routines).toEqual(saved);
+  expect(phone.notifee.alarms.size).toBe(10);
+});
+
+test.each([
+  '{',
+  'null',
+  '{"format":2,"data":7}',
+  '{"format":2,"data":[null,{"a":1}]}',
+])('every other value may be %s, and the routines still open', async junk => {
+  const others = [
+    'settings',
+    'speakers',
+    'entitlement',
+    'drafts',
+    'played',
+    'diagnostics',
+  ];
+  for (const key of [
+    ...others,
+    'lapseNotice',
+    'volumeLoans',
+    'scheduledReminders',
+    'routines.setAside',
+  ]) {
+    phone.disks.main.set(key, junk);
+  }
+  expect((await relaunch()).routines).toEqual(saved);
+  expect(phone.stores.settings.getState().defaultRate).toBe(0.5);
+  expect(phone.stores.reminders.getState().syncFailed).toBe(false);
+});
+
+test('data from a newer format is left untouched, and so are its reminders', async () => {
+  rewrite(phone.disks.main, text => text.replace('"format":2', '"format":3'));
+  const before = [phone.disks.main.contents(), phone.disks.spare.contents()];
+  await phone.launch();
+  expect(phone.stores.isNewerFormat).toBe(true);
+  expect(() => phone.stores.routines.create([aDraft()])).toThrow('storageFull');
+  expect([phone.disks.main.contents(), phone.disks.spare.contents()]).toEqual(
+    before,
+  );
+  expect(phone.notifee.alarms.size).toBe(10);
+});
+
+test('the 501st routine is refused', () => {
+  const { create } = phone.stores.routines;
+  create(Array(498).fill(aDraft()), { paused: true });
+  expect(() => create([aDraft()], { paused: true })).toThrow('routineLimit');
+});
+
+test('a set with one bad routine saves none', () => {
+  expect(() =>
+    phone.stores.routines.create([aDraft(), aDraft({ message: ' ' })]),
+  ).toThrow('messageEmpty');
+  expect(phone.stores.routines.getState().routines).toEqual(saved);
+});

@@ -1,0 +1,33 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { wait } from './phone';
+
+export const pass = (ms = 0) => act(() => wait(ms));
+
+/** Opens the whole app on `phone`. The process may already be running. */
+export const openApp = async phone => {
+  const stores = phone.boot();
+  phone.services.device.simulateAppState('active');
+  render(<App stores={stores} />);
+  await pass();
+};
+
+export const button = name => screen.getByRole('button', { name });
+
+export const tap = async name => {
+  fireEvent.press(button(name));
+  await pass();
+};
+
+export const type = async (label, text) => {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await pass();
+};
+
+export const shows = text => screen.queryAllByText(text).length > 0;
+
+/** A tap on a routine's notification, as Notifee reports it. */
+export const notificationOf = ({ id }) => ({
+  id: `${id}.1`,
+  data: { routineId: id },
+});
