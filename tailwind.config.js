@@ -25,7 +25,7 @@ module.exports = {
     fontWeight: {},
     fontSize: mapEntries(TYPE, ([name, { size, line }]) => [
       name,
-      [`${size}px`, `${line}px`],
+      [size, line].filter(Boolean).map(px => `${px}px`),
     ]),
   },
   plugins: [

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { CHOICES } from './previewControls';
 
 const SWITCHES = {
@@ -21,7 +22,13 @@ const Setting = ({ label, children }) => (
 );
 
 export const Panel = ({ world, preview }) => {
-  const state = useStore(world);
+  const state = useStore(
+    world,
+    useShallow(({ pendingReminders, ...rest }) => ({
+      ...rest,
+      hasPending: pendingReminders.length > 0,
+    })),
+  );
   const set = (key, value) => preview.set({ [key]: value });
 
   return (
@@ -32,8 +39,8 @@ export const Panel = ({ world, preview }) => {
         and store are simulated.
       </p>
       <button
-        className="min-h-11 rounded-full bg-accent px-4 font-bold text-onAccent disabled:bg-hairline disabled:text-soft"
-        disabled={state.pendingReminders.length === 0}
+        className="min-h-11 rounded-full bg-accent px-4 font-bold text-onAccent disabled:bg-divider disabled:text-soft"
+        disabled={!state.hasPending}
         onClick={preview.jump}
       >
         Jump to the next reminder

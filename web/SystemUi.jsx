@@ -8,6 +8,7 @@ import { Row } from '../src/components/Row';
 import { Sheet } from '../src/components/Sheet';
 import { Touchable } from '../src/components/Touchable';
 
+const BANNER_MS = 12_000;
 const CAPTION_MS = 5000;
 
 const Picker = ({ world, speaker }) => {
@@ -34,6 +35,13 @@ const Picker = ({ world, speaker }) => {
 
 const Notification = ({ world, scheduler }) => {
   const notification = useStore(world, state => state.notification);
+  useEffect(() => {
+    const timer =
+      notification &&
+      setTimeout(() => world.setState({ notification: null }), BANNER_MS);
+    return () => clearTimeout(timer);
+  }, [notification, world]);
+
   if (!notification) return null;
   const { routineId, title, message } = notification;
   const dismiss = () => world.setState({ notification: null });
@@ -41,7 +49,7 @@ const Notification = ({ world, scheduler }) => {
     <Card
       role="region"
       aria-label="Notification"
-      className="absolute inset-x-2 top-2 flex-row items-start border border-hairline"
+      className="absolute inset-x-2 top-16 flex-row items-start border border-divider"
     >
       <Touchable
         name={`Reminder: ${title}, ${message}`}

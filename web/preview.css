@@ -58,7 +58,7 @@ body > div:not(:empty) {
 
   #phone {
     box-shadow:
-      0 0 0 6px var(--hairline),
+      0 0 0 6px var(--divider),
       0 16px 48px rgb(0 0 0 / 20%);
   }
 

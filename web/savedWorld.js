@@ -12,6 +12,14 @@ export const openSavedWorld = () => {
     ...JSON.parse(disk.getString(KEY) ?? '{}'),
     ...NOT_KEPT,
   });
-  world.subscribe(state => tryWriteText(disk, KEY, JSON.stringify(state)));
+  let timer;
+  const save = () => {
+    clearTimeout(timer);
+    timer = undefined;
+    tryWriteText(disk, KEY, JSON.stringify(world.getState()));
+  };
+  // Changes come in bursts, one for each routine.
+  world.subscribe(() => (timer ??= setTimeout(save)));
+  window.addEventListener('pagehide', () => timer && save());
   return world;
 };

@@ -20,7 +20,7 @@ module.exports = {
     fontSize: Object.fromEntries(
       Object.entries(TYPE).map(([name, { size, line, maxScale }]) => [
         name,
-        [scaled(size, maxScale), scaled(line, maxScale)],
+        [size, line].filter(Boolean).map(px => scaled(px, maxScale)),
       ]),
     ),
   },

@@ -12,7 +12,7 @@ const KINDS = {
   card: { fill: 'bg-card', tone: 'ink' },
   bare: { fill: 'bg-transparent', tone: 'soft' },
   danger: { fill: 'bg-errorTint', tone: 'error' },
-  disabled: { fill: 'bg-hairline', tone: 'soft' },
+  disabled: { fill: 'bg-divider', tone: 'soft' },
 };
 const RAISED = ['primary', 'card'];
 const LARGE = { minHeight: 56 };

@@ -1,11 +1,24 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/AppearanceContext';
+
+/** iOS presents nothing else until a closed overlay has faded. */
+export const FADE_MS = 400;
 
 /** Mount it to show it. A tap outside, or Android's back, closes it. */
 export const Overlay = ({ name, onClose, className, children }) => {
   const { top } = useSafeAreaInsets();
   const { reduceMotion } = useAppearance();
+  const navigation = useContext(NavigationContext);
+
+  // Left open, it would cover the routine that a tapped reminder opens.
+  useEffect(
+    () => navigation?.addListener('blur', onClose),
+    [navigation, onClose],
+  );
+
   return (
     <Modal
       transparent

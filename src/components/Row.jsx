@@ -20,14 +20,14 @@ export const Section = ({ title, children }) => (
   </View>
 );
 
-/** A card of rows with hairlines between them. */
+/** A card of rows with lines between them. */
 export const RowGroup = ({ title, children }) => (
   <Section title={title}>
     <Card>
       {Children.toArray(children).map((row, index) => (
         <View
           key={row.key}
-          className={index > 0 ? 'border-t border-hairline' : 'border-t-0'}
+          className={index > 0 ? 'border-t border-divider' : 'border-t-0'}
         >
           {row}
         </View>

@@ -79,9 +79,9 @@ export const Screen = ({ footer, scrollProps, list, children, ...header }) => (
     <ScreenHeader {...header} />
     {list ? (
       <FlatList
-        ListHeaderComponent={<View className="gap-4">{children}</View>}
+        ListHeaderComponent={<View className="gap-4 pb-1">{children}</View>}
         contentContainerStyle={LIST}
-        initialNumToRender={6}
+        initialNumToRender={4}
         maxToRenderPerBatch={4}
         {...list}
       />
@@ -89,7 +89,7 @@ export const Screen = ({ footer, scrollProps, list, children, ...header }) => (
       <ScreenBody {...scrollProps}>{children}</ScreenBody>
     )}
     {footer && (
-      <View className="gap-1.5 border-t border-hairline px-4 py-2.5">
+      <View className="gap-1.5 border-t border-divider px-4 py-2.5">
         {footer}
       </View>
     )}

@@ -14,7 +14,7 @@ export const Sheet = ({ title, onClose, children }) => {
         className="w-full max-w-2xl shrink rounded-t-[28px] bg-card"
         style={{ paddingBottom: bottom + 12 }}
       >
-        <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-hairline" />
+        <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-divider" />
         <View className="flex-row items-center gap-2 py-2 pl-4 pr-3">
           <Heading size="header" className="flex-1">
             {title}

@@ -21,7 +21,7 @@ export const TextField = ({ label, error, counter, onLayout, ...input }) => {
         placeholderTextColor={colors.soft}
         selectionColor={colors.accent}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-2xl border bg-card px-4 py-3 font-regular text-body text-ink ${error ? 'border-error' : 'border-hairline'} ${input.multiline ? tall : 'min-h-[52px]'}`}
+        className={`rounded-2xl border bg-card px-4 py-3 font-regular text-ink ${error ? 'border-error' : 'border-divider'} ${input.multiline ? `text-body ${tall}` : 'min-h-[52px] text-field'}`}
         {...input}
       />
       {(error || counter) && (

@@ -6,6 +6,8 @@ exports.TYPE = {
   header: { size: 20, line: 26, maxScale: 1.6 },
   section: { size: 18, line: 24, maxScale: 1.8 },
   body: { size: 16, line: 22, maxScale: 2 },
+  // With a line height, iOS draws a one-line field's text off-centre.
+  field: { size: 16, maxScale: 2 },
   small: { size: 14, line: 20, maxScale: 2 },
   caps: { size: 12, line: 16, maxScale: 2 },
 };

@@ -145,15 +145,7 @@ test("Manage opens the store's own page", async () => {
   await plans.purchase('monthly');
   await phone.stores.entitlement.manage();
   expect(phone.bridge.count(/manageSubscription/)).toBe(isAndroid ? 0 : 1);
-  expect(Linking.openURL.mock.calls).toEqual(
-    isAndroid
-      ? [
-          [
-            expect.stringMatching(
-              /sku=family_routine_plus_monthly&package=app\./,
-            ),
-          ],
-        ]
-      : [],
-  );
+  const playPage =
+    'https://play.google.com/store/account/subscriptions?sku=family_routine_plus_monthly&package=app.familyroutine.reminder';
+  expect(Linking.openURL.mock.calls).toEqual(isAndroid ? [[playPage]] : []);
 });

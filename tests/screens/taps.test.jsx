@@ -84,3 +84,12 @@ test('A11: reopening from the icon does not jump to Detail again', async () => {
   await openApp(phone);
   expect(shows(PLAY)).toBe(false);
 });
+
+test('a tap closes a sheet that would cover Detail', async () => {
+  await openApp(phone);
+  await tap('Add routine');
+  await press('foreground');
+  expect(
+    screen.queryByText('New routine', { includeHiddenElements: true }),
+  ).toBeNull();
+});

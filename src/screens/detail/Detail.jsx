@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Card } from '../../components/Card';
 import { Heading, Label } from '../../components/Label';
 import { Screen } from '../../components/Screen';
@@ -47,8 +48,10 @@ const RoutineDetail = ({ routine, tap }) => {
       <PlayStatus routine={routine} />
       <MusicNote />
       {status !== 'paused' && <ReminderBanner />}
-      <ReminderRows routine={routine} status={status} />
-      <Actions routine={routine} status={status} />
+      <BelowTheFold>
+        <ReminderRows routine={routine} status={status} />
+        <Actions routine={routine} status={status} />
+      </BelowTheFold>
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Screen } from '../../components/Screen';
 import { useStores } from '../../context/StoresContext';
 import {
@@ -80,9 +81,11 @@ const EditorForm = ({ form, draft, original, navigation, route }) => {
     >
       <TitleField {...inView.fieldProps('title')} />
       <MessageField {...inView.fieldProps('message')} />
-      <ListenButton />
-      <ScheduleFields routineId={routineId} />
-      <MoreOptions />
+      <BelowTheFold>
+        <ListenButton />
+        <ScheduleFields routineId={routineId} />
+        <MoreOptions />
+      </BelowTheFold>
       {capDialog && <CapDialog {...capDialog} />}
       <DraftKeeper draft={draft} original={original} isSaved={isSaved} />
     </Screen>

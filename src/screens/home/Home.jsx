@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { ScreenBody, ScreenFrame } from '../../components/Screen';
 import { useRoutines } from '../../context/storeHooks';
@@ -18,7 +18,7 @@ import { TopBar } from './components/TopBar';
 // The bottom padding keeps the last card clear of the Add button.
 const LIST = { gap: 12, paddingHorizontal: 16, paddingBottom: 96 };
 
-const RoutineList = ({ routines }) => {
+const RoutineList = memo(function RoutineList({ routines }) {
   const sorted = useMemo(() => inTimeOrder(routines), [routines]);
   const next = useNextUp(routines);
 
@@ -44,15 +44,16 @@ const RoutineList = ({ routines }) => {
       }
       ListFooterComponent={BreakButton}
       contentContainerStyle={LIST}
-      initialNumToRender={5}
+      initialNumToRender={4}
       maxToRenderPerBatch={3}
-      windowSize={7}
+      windowSize={5}
     />
   );
-};
+});
 
 export const Home = () => {
-  const routines = useRoutines();
+  // Most changes are made on a screen above, which should answer first.
+  const routines = useDeferredValue(useRoutines());
   useReadyToPlay();
 
   return (

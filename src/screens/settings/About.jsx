@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import app from '../../../app.json';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { LinkRow, Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { LEGAL_URLS } from '../../constants/store';
@@ -33,39 +34,41 @@ export const About = ({ navigation }) => {
           />
         ))}
       </RowGroup>
-      <RowGroup title={t('about.diagnostics')}>
-        <Row
-          icon="list"
-          title={t('about.entries', { count })}
-          detail={t('about.diagnosticsDetail')}
-        />
-        <Row
-          icon="share"
-          title={t('about.share')}
-          onPress={() => attempt(diagnostics.share)}
-        />
-        <Row
-          icon="remove"
-          title={t('about.clear')}
-          onPress={() => attempt(diagnostics.clear)}
-        />
-      </RowGroup>
-      <RowGroup title={t('about.legal')}>
-        {Object.entries(LEGAL_URLS).map(([name, url]) => (
-          <LinkRow
-            key={name}
-            role="link"
-            icon="document"
-            title={t(`plans.${name}`)}
-            onPress={() => attempt(() => phone.openUrl(url))}
+      <BelowTheFold>
+        <RowGroup title={t('about.diagnostics')}>
+          <Row
+            icon="list"
+            title={t('about.entries', { count })}
+            detail={t('about.diagnosticsDetail')}
           />
-        ))}
-        <LinkRow
-          icon="document"
-          title={t('about.licences')}
-          onPress={() => navigation.navigate('Licences')}
-        />
-      </RowGroup>
+          <Row
+            icon="share"
+            title={t('about.share')}
+            onPress={() => attempt(diagnostics.share)}
+          />
+          <Row
+            icon="remove"
+            title={t('about.clear')}
+            onPress={() => attempt(diagnostics.clear)}
+          />
+        </RowGroup>
+        <RowGroup title={t('about.legal')}>
+          {Object.entries(LEGAL_URLS).map(([name, url]) => (
+            <LinkRow
+              key={name}
+              role="link"
+              icon="document"
+              title={t(`plans.${name}`)}
+              onPress={() => attempt(() => phone.openUrl(url))}
+            />
+          ))}
+          <LinkRow
+            icon="document"
+            title={t('about.licences')}
+            onPress={() => navigation.navigate('Licences')}
+          />
+        </RowGroup>
+      </BelowTheFold>
     </Screen>
   );
 };

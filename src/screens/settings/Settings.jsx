@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { LinkRow, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useStoreState } from '../../context/StoresContext';
@@ -18,24 +19,26 @@ export const Settings = ({ navigation }) => {
   return (
     <Screen title={t('settings.title')}>
       <SoundRows />
-      <VoiceRows />
-      <RowGroup title={t('settings.reminders')}>
-        <LinkRow
-          icon={permission === 'off' ? 'bellOff' : 'bell'}
-          title={t('check.title')}
-          detail={t(`settings.notifications.${permission}`)}
-          onPress={() => navigation.navigate('CheckReminders')}
-        />
-      </RowGroup>
-      <SubscriptionRows />
-      <RestoreResult />
-      <RowGroup title={t('settings.app')}>
-        <LinkRow
-          icon="shield"
-          title={t('settings.about')}
-          onPress={() => navigation.navigate('About')}
-        />
-      </RowGroup>
+      <BelowTheFold>
+        <VoiceRows />
+        <RowGroup title={t('settings.reminders')}>
+          <LinkRow
+            icon={permission === 'off' ? 'bellOff' : 'bell'}
+            title={t('check.title')}
+            detail={t(`settings.notifications.${permission}`)}
+            onPress={() => navigation.navigate('CheckReminders')}
+          />
+        </RowGroup>
+        <SubscriptionRows />
+        <RestoreResult />
+        <RowGroup title={t('settings.app')}>
+          <LinkRow
+            icon="shield"
+            title={t('settings.about')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+      </BelowTheFold>
     </Screen>
   );
 };

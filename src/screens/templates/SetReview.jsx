@@ -73,7 +73,24 @@ export const SetReview = ({ navigation, route }) => {
   );
 
   return (
-    <Screen title={t(`templates.sets.${setId}`)} footer={footer}>
+    <Screen
+      title={t(`templates.sets.${setId}`)}
+      footer={footer}
+      list={{
+        data: items,
+        initialNumToRender: 3,
+        keyExtractor: item => item.draft.templateId,
+        renderItem: ({ item }) => (
+          <SetItem
+            draft={item.draft}
+            exists={item.exists}
+            isTicked={ticked.includes(item)}
+            onToggle={() => toggle(item)}
+            onTime={time => setTime(item, time)}
+          />
+        ),
+      }}
+    >
       {plusActive ? (
         <Label tone="soft" className="px-1">
           {t('set.intro')}
@@ -95,16 +112,6 @@ export const SetReview = ({ navigation, route }) => {
           ]}
         />
       )}
-      {items.map(item => (
-        <SetItem
-          key={item.draft.templateId}
-          draft={item.draft}
-          exists={item.exists}
-          isTicked={ticked.includes(item)}
-          onToggle={() => toggle(item)}
-          onTime={time => setTime(item, time)}
-        />
-      ))}
       {capDialog && <CapDialog {...capDialog} />}
       <LeaveGuard isChanged={isChanged} isSaved={isSaved} />
     </Screen>

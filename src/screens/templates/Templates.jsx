@@ -34,7 +34,7 @@ export const Templates = () => {
         )}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={LIST}
-        initialNumToRender={10}
+        initialNumToRender={8}
         maxToRenderPerBatch={6}
       />
     </ScreenFrame>

@@ -68,6 +68,8 @@ export const createPhoneVoice = () => {
       try {
         await previous.end();
         const voice = await requireVoice(lang);
+        // On Android this also restarts an engine that has died.
+        await Tts.getInitStatus();
         await Tts.setDefaultVoice(voice.id);
         await Tts.setDefaultRate(toEngineRate(rate), true);
         await Tts.setIgnoreSilentSwitch('ignore');

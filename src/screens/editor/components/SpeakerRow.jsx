@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FADE_MS } from '../../../components/Overlay';
 import { ChoiceRow, LinkRow } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { useSpeakerName } from '../../../context/storeHooks';
 import { useStoreState } from '../../../context/StoresContext';
+import { sleep } from '../../../utils/sleep';
 import { usePickSpeaker } from '../../hooks/usePickSpeaker';
 
 /** A routine's own speaker. Null stands for the one chosen on Home. */
@@ -24,8 +26,9 @@ export const SpeakerRow = ({ value, onChange }) => {
     setChoosing(false);
     onChange(deviceId);
   };
-  const pickAnother = () => {
+  const pickAnother = async () => {
     setChoosing(false);
+    await sleep(FADE_MS);
     pickSpeaker({ asDefault: false, onPicked: choose });
   };
 

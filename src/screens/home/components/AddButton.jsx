@@ -1,21 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import { LinkRow } from '../../../components/Row';
+import { Label } from '../../../components/Label';
 import { Sheet } from '../../../components/Sheet';
 import { useStores } from '../../../context/StoresContext';
 import { useAttempt } from '../../hooks/useAttempt';
-
-const WAYS = [
-  { name: 'template', icon: 'templates', screen: 'Templates' },
-  { name: 'blank', icon: 'edit', screen: 'Editor' },
-];
+import { CreateButtons } from './CreateButtons';
 
 export const AddButton = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const attempt = useAttempt();
   const { routines } = useStores();
   const [isChoosing, setChoosing] = useState(false);
@@ -23,10 +17,6 @@ export const AddButton = () => {
   const add = () => {
     routines.requireCanAdd();
     setChoosing(true);
-  };
-  const go = screen => {
-    setChoosing(false);
-    navigation.navigate(screen);
   };
 
   return (
@@ -42,16 +32,10 @@ export const AddButton = () => {
       </View>
       {isChoosing && (
         <Sheet title={t('home.addTitle')} onClose={() => setChoosing(false)}>
-          {WAYS.map(({ name, icon, screen }) => (
-            <LinkRow
-              key={name}
-              icon={icon}
-              name={t(`home.${name}`)}
-              title={t(`home.${name}`)}
-              detail={t(`home.${name}Detail`)}
-              onPress={() => go(screen)}
-            />
-          ))}
+          <View className="gap-3 px-4 pb-2">
+            <Label tone="soft">{t('home.addText')}</Label>
+            <CreateButtons onChosen={() => setChoosing(false)} />
+          </View>
         </Sheet>
       )}
     </View>

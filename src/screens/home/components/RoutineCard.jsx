@@ -15,7 +15,7 @@ import { dayOf, timeAt, today } from '../../../rules/localTime';
 import { weekStartingOn } from '../../../rules/week';
 import {
   describeInstant,
-  describeSchedule,
+  describeWeekdays,
   formatTime,
 } from '../../../rules/wording';
 import { PlayStatus } from '../../components/PlayStatus';
@@ -76,41 +76,49 @@ export const RoutineCard = memo(function RoutineCard({ routine, nextAt }) {
   const status = useStatus(routine, plusActive);
   const locked = isLocked(routine, plusActive);
   const remarks = useRemarks(routine, nextAt, locked);
+  const time = formatTime(routine, locale.uses24HourClock);
   const name = [
     routine.title,
-    describeSchedule(routine, locale),
+    time,
     t(`badge.${status}`),
     ...remarks,
+    describeWeekdays(routine.weekdays, locale.firstWeekday),
   ].join(', ');
+  const open = () => navigation.navigate('Detail', { id: routine.id });
 
   return (
     <Card>
-      <Touchable
-        name={name}
-        onPress={() => navigation.navigate('Detail', { id: routine.id })}
-        className="gap-3 p-4"
-      >
+      <Touchable name={name} onPress={open} className="gap-2 px-4 pb-2 pt-4">
         <View className="min-h-11 flex-row items-center gap-3 pr-14">
           <Tile emoji={emojiFor(routine)} />
-          <View className="flex-1">
+          <View className="flex-1 gap-0.5">
             <Label weight="bold">{routine.title}</Label>
-            <Label weight="medium" tone="soft">
-              {formatTime(routine, locale.uses24HourClock)}
-            </Label>
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              <Label weight="medium" tone="soft">
+                {time}
+              </Label>
+              <StatusBadge status={status} />
+            </View>
           </View>
-        </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <WeekdayChips
-            weekdays={routine.weekdays}
-            firstWeekday={locale.firstWeekday}
-          />
-          <StatusBadge status={status} />
         </View>
         {remarks.length > 0 && (
           <Label size="small" weight="medium" tone="soft">
             {remarks.join(' · ')}
           </Label>
         )}
+      </Touchable>
+      {/* Lone letters read badly aloud, so the name above has the days in words. */}
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        role="none"
+        onPress={open}
+        className="px-4 pb-4 pt-1"
+      >
+        <WeekdayChips
+          weekdays={routine.weekdays}
+          firstWeekday={locale.firstWeekday}
+        />
       </Touchable>
       <View className="absolute right-4 top-4">
         <PlayButton

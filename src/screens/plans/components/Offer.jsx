@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Announced } from '../../../components/Announced';
 import { Banner } from '../../../components/Banner';
@@ -10,11 +9,11 @@ import { ChoiceMark } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import { useAppearance } from '../../../context/AppearanceContext';
 import { useStores, useStoreState } from '../../../context/StoresContext';
-import { t as translate } from '../../../localization/i18n';
+import { t } from '../../../localization/i18n';
 import { describePeriod } from '../../../rules/wording';
 
 const priceOf = ({ price, period }) =>
-  translate([`plans.price.${period}`, 'plans.price.other'], {
+  t([`plans.price.${period}`, 'plans.price.other'], {
     price,
     period: describePeriod(period),
   });
@@ -23,7 +22,6 @@ const trialOf = plan => plan.trial && describePeriod(plan.trial);
 
 // The stores require the billed amount to be the most prominent figure.
 const PlanCard = ({ plan, checked, onPress }) => {
-  const { t } = useTranslation();
   const title = t(`plans.${plan.id}`);
   const period = trialOf(plan);
   const extras = [
@@ -65,7 +63,6 @@ const Waiting = ({ text }) => {
 };
 
 export const Offer = () => {
-  const { t } = useTranslation();
   const { load, purchase } = useStores().plans;
   const status = useStoreState('plans', state => state.status);
   const plans = useStoreState('plans', state => state.plans);

@@ -40,7 +40,7 @@ export const TemplateCard = memo(function TemplateCard({ template }) {
   const schedule = describeSchedule(template, useLocale());
   return (
     <Touchable
-      name={`${title}, ${schedule}, ${message}`}
+      name={`${title}, ${message} ${schedule}`}
       onPress={() => navigation.navigate('Editor', { templateId: template.id })}
       style={SHADOW}
       className="mb-3 flex-row gap-3 rounded-2xl bg-card p-4"
