@@ -1,10 +1,15 @@
 import { TextInput, View } from 'react-native';
+import { TEXT_UNIT_LIMIT } from '../constants/limits';
 import { TYPE } from '../constants/type';
 import { useAppearance } from '../context/AppearanceContext';
 import { Announced } from './Announced';
 import { CapsLabel, Hint } from './Label';
 
-/** It has no maxLength, which would cut pasted text without a word. */
+// Too-long text stays in the field, with its error. Only a paste past the hard
+// limit is cut, to a length that is still refused: a megabyte would freeze the
+// screen in layout before any JavaScript saw it.
+const PASTE_BACKSTOP = TEXT_UNIT_LIMIT + 2;
+
 export const TextField = ({ label, error, counter, onLayout, ...input }) => {
   const { colors, isLargeText } = useAppearance();
   const tall = isLargeText ? 'max-h-64 min-h-48' : 'max-h-56 min-h-32';
@@ -18,6 +23,7 @@ export const TextField = ({ label, error, counter, onLayout, ...input }) => {
         aria-invalid={Boolean(error)}
         accessibilityHint={error}
         maxFontSizeMultiplier={TYPE.body.maxScale}
+        maxLength={PASTE_BACKSTOP}
         placeholderTextColor={colors.soft}
         selectionColor={colors.accent}
         textAlignVertical={input.multiline ? 'top' : 'center'}

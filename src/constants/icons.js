@@ -27,7 +27,6 @@ import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
@@ -78,7 +77,6 @@ export const ICONS = {
   speaker: faVolumeHigh,
   stop: faStop,
   templates: faWandMagicSparkles,
-  undo: faRotateLeft,
   voice: faLanguage,
   warning: faTriangleExclamation,
   wifi: faWifi,

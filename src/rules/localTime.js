@@ -3,7 +3,7 @@
 import { DAY, HOUR, MINUTE } from '../constants/time';
 
 /** The instant whose UTC fields read as the local clock does at `instant`. */
-export const wallTime = (clock, instant) => instant + clock.offsetAt(instant);
+const wallTime = (clock, instant) => instant + clock.offsetAt(instant);
 
 export const dayOf = (clock, instant) =>
   Math.floor(wallTime(clock, instant) / DAY);

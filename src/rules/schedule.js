@@ -1,3 +1,4 @@
+import { MINUTE } from '../constants/time';
 import { isReminding } from './freeLimit';
 import {
   dateToDay,
@@ -7,6 +8,8 @@ import {
   weekdayOf,
 } from './localTime';
 import { sameDays } from './week';
+
+const STILL_DUE = 15 * MINUTE;
 
 const firstLoudDay = routine =>
   routine.quietUntil ? dateToDay(routine.quietUntil) : 0;
@@ -40,18 +43,30 @@ export const pendingSnooze = (routine, clock) => {
   return at > clock.now ? at : undefined;
 };
 
-export const nextReminderAt = (routine, clock) =>
+const nextReminderAt = (routine, clock) =>
   Math.min(
     nextOccurrence(routine, clock).at,
     pendingSnooze(routine, clock) ?? Infinity,
   );
 
-/** The routine that reminds soonest, as `{ routine, at }`. */
-export const nextUp = (routines, plusActive, clock) =>
+const upcoming = (routines, plusActive, clock) =>
   routines
     .filter(routine => isReminding(routine, plusActive))
-    .map(routine => ({ routine, at: nextReminderAt(routine, clock) }))
-    .reduce((best, each) => (best?.at <= each.at ? best : each), undefined);
+    .map(routine => ({ routine, at: nextReminderAt(routine, clock) }));
+
+/** The routine that reminds soonest, as `{ routine, at }`. */
+export const nextUp = (routines, plusActive, clock) =>
+  upcoming(routines, plusActive, clock).sort((a, b) => a.at - b.at)[0];
+
+/** The latest reminder of the last few minutes that has not been played. */
+export const justDue = (routines, plusActive, clock, playedAt) => {
+  const earlier = { ...clock, now: clock.now - STILL_DUE };
+  return upcoming(routines, plusActive, earlier)
+    .filter(({ at }) => at <= clock.now)
+    .filter(({ routine, at }) => Date.parse(routine.createdAt) < at)
+    .filter(({ routine, at }) => !(playedAt[routine.id] > at - STILL_DUE))
+    .sort((a, b) => b.at - a.at)[0];
+};
 
 export const inTimeOrder = routines =>
   [...routines].sort((a, b) => minuteOfDay(a) - minuteOfDay(b));

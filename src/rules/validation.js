@@ -34,7 +34,7 @@ export const messageError = message => {
   return hasSomethingToSay(message) ? undefined : 'messageSilent';
 };
 
-export const timeError = ({ hour, minute }) =>
+const timeError = ({ hour, minute }) =>
   isHour(hour) && isMinute(minute) ? undefined : 'timeMissing';
 
 export const weekdaysError = weekdays =>

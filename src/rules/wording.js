@@ -27,7 +27,7 @@ export const formatLongDate = day =>
   dayjs.utc(day * DAY).format(t('time.longDateFormat'));
 
 /** "Today", "Tomorrow", a weekday within the week, and a date after that. */
-export const describeDay = (day, clock) => {
+const describeDay = (day, clock) => {
   const daysAhead = day - today(clock);
   if (daysAhead === 0) return t('time.today');
   if (daysAhead === 1) return t('time.tomorrow');

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BelowTheFold } from '../../components/BelowTheFold';
@@ -13,6 +14,7 @@ import { MusicNote } from '../components/MusicNote';
 import { PlayStatus } from '../components/PlayStatus';
 import { ReminderBanner } from '../components/ReminderBanner';
 import { StatusBadge, useStatus } from '../components/StatusBadge';
+import { useFocusedInView } from '../hooks/useFocusedInView';
 import { useReadyToPlay } from '../hooks/useReadyToPlay';
 import { Actions } from './components/Actions';
 import { LockedNotice } from './components/LockedNotice';
@@ -23,10 +25,15 @@ const RoutineDetail = ({ routine, tap }) => {
   const locale = useLocale();
   const plusActive = usePlusActive();
   const status = useStatus(routine, plusActive);
+  const inView = useFocusedInView();
+  const { onLayout, onFocus } = useMemo(
+    () => inView.propsFor('play'),
+    [inView],
+  );
   useReadyToPlay();
 
   return (
-    <Screen>
+    <Screen scrollProps={inView.scrollProps}>
       <View className="gap-1 px-1">
         <Heading size="display" level={1}>
           {routine.title}
@@ -44,7 +51,12 @@ const RoutineDetail = ({ routine, tap }) => {
           {routine.message}
         </Label>
       </Card>
-      <PlayControl routine={routine} tap={tap} />
+      <PlayControl
+        routine={routine}
+        tap={tap}
+        onLayout={onLayout}
+        onFocus={onFocus}
+      />
       <PlayStatus routine={routine} />
       <MusicNote />
       {status !== 'paused' && <ReminderBanner />}

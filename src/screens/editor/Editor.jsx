@@ -11,6 +11,7 @@ import {
   toFormValues,
 } from '../../rules/drafts';
 import { CapDialog } from '../components/CapDialog';
+import { useFocusedInView } from '../hooks/useFocusedInView';
 import { useSave } from '../hooks/useSave';
 import { draftIdOf, returnHome } from '../routes';
 import { DraftKeeper } from './components/DraftKeeper';
@@ -22,7 +23,6 @@ import {
   MessageField,
   TitleField,
 } from './components/TextFields';
-import { useFocusedInView } from './useFocusedInView';
 
 // The form itself follows nothing, so a keystroke renders only its field.
 const NOTHING = {};
@@ -79,8 +79,8 @@ const EditorForm = ({ form, draft, original, navigation, route }) => {
       footer={<SaveBar onSave={save} />}
       scrollProps={inView.scrollProps}
     >
-      <TitleField {...inView.fieldProps('title')} />
-      <MessageField {...inView.fieldProps('message')} />
+      <TitleField {...inView.propsFor('title')} />
+      <MessageField {...inView.propsFor('message')} />
       <BelowTheFold>
         <ListenButton />
         <ScheduleFields routineId={routineId} />

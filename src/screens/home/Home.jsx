@@ -39,7 +39,9 @@ const RoutineList = memo(function RoutineList({ routines }) {
           <ReminderBanner />
           <BreakBanner />
           <MusicNote />
-          {next && routines.length > 1 && <NextUpCard {...next} />}
+          {next && routines.length > 1 && (
+            <NextUpCard routines={routines} next={next} />
+          )}
         </View>
       }
       ListFooterComponent={BreakButton}

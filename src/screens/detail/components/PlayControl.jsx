@@ -11,7 +11,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 
 const TALL = { minHeight: 68 };
 
-export const PlayControl = ({ routine, tap }) => {
+export const PlayControl = ({ routine, tap, onLayout, onFocus }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const attempt = useAttempt();
@@ -23,17 +23,19 @@ export const PlayControl = ({ routine, tap }) => {
     if (!tap) return undefined;
     const focus = () => button.current && moveFocus(button.current);
     focus();
+    // A long message must not leave Play out of sight.
+    onFocus();
     // A screen reader moves to the top of a screen as it finishes arriving.
     const stop = navigation.addListener('transitionEnd', () => {
       stop();
       focus();
     });
     return stop;
-  }, [navigation, tap]);
+  }, [navigation, tap, onFocus]);
 
   const where = name ? t('detail.playsOn', { name }) : t('detail.noSpeakerYet');
   return (
-    <View className="gap-2">
+    <View className="gap-2" onLayout={onLayout}>
       <Button
         ref={button}
         label={t('detail.play')}

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { CapsLabel, Label } from '../../../components/Label';
 import { useNow } from '../../../context/phoneHooks';
 import { usePlusActive, useSpeakerName } from '../../../context/storeHooks';
-import { nextUp } from '../../../rules/schedule';
+import { useStoreState } from '../../../context/StoresContext';
+import { justDue, nextUp } from '../../../rules/schedule';
 import { describeInstant } from '../../../rules/wording';
+import { isUnderWay } from '../../../stores/playback';
 import { PlayStatus } from '../../components/PlayStatus';
 import { PlayButton } from './PlayButton';
 
@@ -18,17 +20,28 @@ export const useNextUp = routines => {
   );
 };
 
-export const NextUpCard = ({ routine, at }) => {
+/** At 07:51 the routine to play is the one from 07:50, not the one after it. */
+export const NextUpCard = ({ routines, next }) => {
   const { t } = useTranslation();
   const now = useNow();
-  const [playedId, setPlayedId] = useState(null);
+  const playedAt = useStoreState('played', state => state.playedAt);
+  const due = justDue(routines, usePlusActive(), now.clock, playedAt);
+  // The card stays with what was played from it until that has ended.
+  const [played, setPlayed] = useState(null);
+  const isPlaying = useStoreState('playback', ({ sessions }) =>
+    isUnderWay(sessions[played?.routine.id]),
+  );
+  const shown = isPlaying ? played : (due ?? next);
+  const { routine, at } = shown;
   const speaker = useSpeakerName(routine.speakerId);
 
   return (
     <View className="rounded-3xl bg-accent p-5">
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
-          <CapsLabel tone="onAccent">{t('home.nextUp')}</CapsLabel>
+          <CapsLabel tone="onAccent">
+            {t(at > now.clock.now ? 'home.nextUp' : 'home.dueNow')}
+          </CapsLabel>
           <Label size="header" weight="bold" tone="onAccent">
             {routine.title}
           </Label>
@@ -40,11 +53,11 @@ export const NextUpCard = ({ routine, at }) => {
           routine={routine}
           nameKey="home.playNext"
           size={56}
-          onPlay={() => setPlayedId(routine.id)}
+          onPlay={() => setPlayed(shown)}
         />
       </View>
       {/* The routine's own row may be too far below to be seen. */}
-      {playedId === routine.id && (
+      {played?.routine.id === routine.id && (
         <PlayStatus routine={routine} className="mt-3" />
       )}
     </View>

@@ -30,13 +30,14 @@ const createFollower = () => {
         reveal();
       },
     },
-    fieldProps: name => ({
+    propsFor: name => ({
       onLayout: ({ nativeEvent }) => {
         layouts[name] = nativeEvent.layout;
         if (focused === name) reveal();
       },
       onFocus: () => {
         focused = name;
+        reveal();
       },
       onBlur: () => {
         if (focused === name) focused = undefined;
@@ -45,5 +46,5 @@ const createFollower = () => {
   };
 };
 
-/** Scrolls the focused field back into view when the keyboard takes its room. */
+/** Keeps the focused control in view, also when the keyboard takes its room. */
 export const useFocusedInView = () => useState(createFollower)[0];
