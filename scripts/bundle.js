@@ -47,6 +47,7 @@ const buildBundle = platform => {
     '--dev=false',
     '--minify=true',
     `--bundle-output=${bundle}`,
+    `--assets-dest=${path.dirname(bundle)}/${platform}-assets`,
     `--sourcemap-output=${bundle}.map`,
   ]);
   requirePhoneCodeOnly(`${bundle}.map`);

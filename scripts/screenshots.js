@@ -81,12 +81,10 @@ const makeReadmePicture = async (browser, url) => {
   await page.setContent(
     `<div style="display: inline-flex; gap: 20px">${images.join('')}</div>`,
   );
-  await page
-    .locator('div')
-    .screenshot({
-      path: path.join(ROOT, 'docs/screens.png'),
-      omitBackground: true,
-    });
+  await page.locator('div').screenshot({
+    path: path.join(ROOT, 'docs/screens.png'),
+    omitBackground: true,
+  });
 };
 
 const captureEveryScreen = async (browser, url) => {

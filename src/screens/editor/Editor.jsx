@@ -85,9 +85,9 @@ const EditorForm = ({ form, draft, original, navigation, route }) => {
         <ListenButton />
         <ScheduleFields routineId={routineId} />
         <MoreOptions />
+        <DraftKeeper draft={draft} original={original} isSaved={isSaved} />
       </BelowTheFold>
       {capDialog && <CapDialog {...capDialog} />}
-      <DraftKeeper draft={draft} original={original} isSaved={isSaved} />
     </Screen>
   );
 };

@@ -48,7 +48,7 @@ const RoutineList = memo(function RoutineList({ routines }) {
       contentContainerStyle={LIST}
       initialNumToRender={4}
       maxToRenderPerBatch={3}
-      windowSize={5}
+      windowSize={4}
     />
   );
 });

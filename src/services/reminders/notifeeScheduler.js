@@ -18,7 +18,7 @@ import { requireRoomFor } from './ReminderScheduler';
 // One tap can be reported twice, but the same id is tapped again next week.
 const SAME_TAP_WINDOW = 3 * SECOND;
 // Notifee re-arms its own repeat just after it reports a delivery, and that
-// would overwrite anything written sooner.
+// can overwrite anything written sooner.
 const REARM_SETTLES = SECOND;
 
 const OPEN_SETTINGS = {
@@ -62,6 +62,8 @@ export const createNotifeeScheduler = () => {
     if (type === EventType.PRESS) handleTap(detail.notification);
     if (type === EventType.DELIVERED) {
       markShown(detail.notification);
+      // At once too, since Android may freeze a process that only waits.
+      await deliveredHandler?.();
       await sleep(REARM_SETTLES);
       await deliveredHandler?.();
     }

@@ -7,12 +7,17 @@ const FIELDS = ['title', 'message', 'weekdays'];
 
 export const SaveBar = ({ onSave }) => {
   const { t } = useTranslation();
-  const list = useFormSelection(({ errors }) =>
-    FIELDS.filter(name => errors[name])
-      .map(name => t(`editor.missing.${errors[name]}`))
-      .join(t('editor.and')),
+  // One string, so that it compares equal from one keystroke to the next.
+  const errorNames = useFormSelection(({ errors }) =>
+    FIELDS.map(name => errors[name])
+      .filter(Boolean)
+      .join(),
   );
-  const needs = list ? t('editor.needs', { list }) : undefined;
+  const list = errorNames
+    .split(',')
+    .map(name => t(`editor.missing.${name}`))
+    .join(t('editor.and'));
+  const needs = errorNames ? t('editor.needs', { list }) : undefined;
   return (
     <>
       {needs && (
