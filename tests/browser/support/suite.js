@@ -1,6 +1,9 @@
 const { openApp } = require('./app');
 const { launchBrowser } = require('./browser');
 
+// So that no reminder comes due unless a test moves the clock.
+const BEFORE_DAWN = '2027-03-10T05:00-05:00';
+
 let browser;
 const opened = [];
 
@@ -17,7 +20,10 @@ afterAll(() => browser.close());
 
 /** Opens the app for one test, which fails if the page throws. */
 const start = async options => {
-  const app = await openApp(browser, process.env.PREVIEW_URL, options);
+  const app = await openApp(browser, process.env.PREVIEW_URL, {
+    now: BEFORE_DAWN,
+    ...options,
+  });
   opened.push(app);
   return app;
 };
