@@ -1,5 +1,4 @@
-const { chromium } = require('playwright-core');
-const which = require('which');
+const { launchBrowser } = require('../../tests/browser/support/browser');
 const { PALETTE } = require('../../src/constants/palette');
 const { MARK, place } = require('./mark');
 
@@ -17,9 +16,7 @@ const svg = ({ canvas, size, color }) => {
 // The page is opaque, so the PNG has no alpha channel, as the App Store demands.
 const appIcon = async (color, ground) => {
   const canvas = 1024;
-  const browser = await chromium.launch({
-    executablePath: which.sync('chromium'),
-  });
+  const browser = await launchBrowser();
   try {
     const page = await browser.newPage({
       viewport: { width: canvas, height: canvas },

@@ -10,6 +10,8 @@ export const dayOf = (clock, instant) =>
 
 export const today = clock => dayOf(clock, clock.now);
 
+export const timestampOf = clock => new Date(clock.now).toISOString();
+
 export const weekdayOf = day => ((day + 3) % 7) + 1;
 
 export const dayToDate = day => new Date(day * DAY).toISOString().slice(0, 10);

@@ -20,14 +20,6 @@ export const unwrap = text => {
 
 export const wrap = data => JSON.stringify({ format: FORMAT, data });
 
-export const writeText = (disk, key, text) => {
-  try {
-    disk.set(key, text);
-  } catch {
-    throw new Failure('storageFull');
-  }
-};
-
 /** For values that the app can do without: answers whether it was written. */
 export const tryWriteText = (disk, key, text) => {
   try {
@@ -36,4 +28,8 @@ export const tryWriteText = (disk, key, text) => {
   } catch {
     return false;
   }
+};
+
+export const writeText = (disk, key, text) => {
+  if (!tryWriteText(disk, key, text)) throw new Failure('storageFull');
 };

@@ -24,3 +24,7 @@ export const soundFields = (stored, checks, defaults) =>
       check(stored?.[name]) ? stored[name] : defaults[name],
     ]),
   );
+
+/** The items of a stored list that pass `check`; none if it is no list. */
+export const soundItems = check => stored =>
+  Array.isArray(stored) ? stored.filter(check) : [];

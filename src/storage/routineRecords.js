@@ -1,4 +1,5 @@
 import { tryWriteText, unwrap, wrap, writeText } from './envelope';
+import { soundItems } from './fields';
 import { isSoundRoutine, migrateRoutine } from './routineFormat';
 
 export const ROUTINES = 'routines';
@@ -39,10 +40,8 @@ const recover = (text, stored, spareText) => {
   return { routines: [...stored.sound.values()], setAside };
 };
 
-const readSetAside = disk => {
-  const { data } = unwrap(disk.getString(SET_ASIDE));
-  return Array.isArray(data) ? data.filter(entry => entry?.raw) : [];
-};
+const readSetAside = disk =>
+  soundItems(entry => entry?.raw)(unwrap(disk.getString(SET_ASIDE)).data);
 
 /**
  * All routines are one value, so any change is one write. The last good copy

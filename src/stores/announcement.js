@@ -80,9 +80,7 @@ export const createAnnouncement = ({
   // The announcement matters more than its volume, so these may fail quietly.
   const volumeStep = promise =>
     unlessAborted(
-      withDeadline(promise, DEADLINE.volume, new Failure('timeout')).catch(
-        () => undefined,
-      ),
+      withDeadline(promise, DEADLINE.volume).catch(() => undefined),
     );
 
   const connect = async (deviceId, { announcementVolume }) => {
@@ -123,9 +121,7 @@ export const createAnnouncement = ({
       speaker.stop({ letFinish }),
       connected && volume.giveBack(connected.deviceId),
     ]);
-    return withDeadline(steps, DEADLINE.cleanUp, new Failure('timeout')).catch(
-      () => {},
-    );
+    return withDeadline(steps, DEADLINE.cleanUp).catch(() => {});
   };
 
   return {

@@ -1,4 +1,5 @@
 import { hasFields } from '../storage/fields';
+import { filterValues } from '../utils/filterValues';
 
 const SAME_LEVEL = 0.01;
 const isLevel = value => typeof value === 'number' && value >= 0 && value <= 1;
@@ -7,9 +8,7 @@ const isLoan = hasFields({ before: isLevel, during: isLevel });
 /** Borrows a speaker's volume. What is owed back outlives a killed app. */
 export const createAnnouncementVolume = ({ storage, speaker }) => {
   const record = storage.record('volumeLoans', stored =>
-    Object.fromEntries(
-      Object.entries(stored ?? {}).filter(([, loan]) => isLoan(loan)),
-    ),
+    filterValues(stored ?? {}, isLoan),
   );
   const loanOf = deviceId => record.read()[deviceId];
   const keep = (deviceId, loan) =>

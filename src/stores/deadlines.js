@@ -1,5 +1,5 @@
 /**
- * The waits of one announcement. Each has its own deadline, and `abort` ends
+ * The waits of one task. Each has its own deadline, and `abort` ends
  * them all. A deadline does not run while a system prompt is up.
  */
 export const createDeadlines = device => {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { describeCrash } from '../rules/crash';
-import { hasFields, isInstant, isText } from '../storage/fields';
+import { timestampOf } from '../rules/localTime';
+import { hasFields, isInstant, isText, soundItems } from '../storage/fields';
 
 const ENTRY_LIMIT = 200;
 const isEntry = hasFields({ at: isInstant, event: isText });
@@ -12,13 +13,11 @@ export const createDiagnosticsStore = ({
   settings,
   device,
 }) => {
-  const log = storage.record('diagnostics', stored =>
-    Array.isArray(stored) ? stored.filter(isEntry) : [],
-  );
+  const log = storage.record('diagnostics', soundItems(isEntry));
   const store = createStore(() => ({ entries: log.read() }));
 
   const append = entry => {
-    const at = new Date(device.clock().now).toISOString();
+    const at = timestampOf(device.clock());
     const entries = [...store.getState().entries, { at, ...entry }];
     store.setState({ entries: entries.slice(-ENTRY_LIMIT) });
     log.tryWrite(store.getState().entries);

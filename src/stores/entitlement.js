@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { SECOND } from '../constants/time';
 import { isStillTrusted, NO_PLUS } from '../rules/entitlement';
+import { timestampOf } from '../rules/localTime';
 import { PLAN_IDS } from '../services/billing/BillingService';
 import {
   isBoolean,
@@ -9,7 +10,6 @@ import {
   orNull,
   soundFields,
 } from '../storage/fields';
-import { Failure } from '../utils/Failure';
 import { serialize } from '../utils/serialize';
 import { withDeadline } from '../utils/withDeadline';
 
@@ -43,14 +43,13 @@ export const createEntitlementStore = ({
 
   /** Takes a definite answer from the store. */
   const accept = answer =>
-    keep({ ...answer, checkedAt: new Date(device.clock().now).toISOString() });
+    keep({ ...answer, checkedAt: timestampOf(device.clock()) });
 
   const refresh = serialize(async () => {
     const before = store.getState();
     const answer = await withDeadline(
       billing.getEntitlement({ expectsPlus: before.plusActive }),
       STORE_DEADLINE,
-      new Failure('timeout'),
     ).catch(() => diagnostics.record('plus.couldNotTell'));
 
     // A purchase or a restore finished meanwhile, and is the newer word.

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { Failure } from '../utils/Failure';
+import { filterValues } from '../utils/filterValues';
 import { createQueue } from '../utils/serialize';
 import { createAnnouncement } from './announcement';
 
@@ -46,9 +47,7 @@ export const createPlaybackStore = ({
 
   const forget = shouldForget =>
     store.setState(({ sessions }) => ({
-      sessions: Object.fromEntries(
-        Object.entries(sessions).filter(([, each]) => !shouldForget(each)),
-      ),
+      sessions: filterValues(sessions, each => !shouldForget(each)),
     }));
 
   const onHeard = routineId => {

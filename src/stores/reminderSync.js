@@ -1,6 +1,5 @@
 import { SECOND } from '../constants/time';
 import { reminderChanges } from '../rules/reminderChanges';
-import { Failure } from '../utils/Failure';
 import { withDeadline } from '../utils/withDeadline';
 
 // Two tries at writing, and each is checked by reading the list again.
@@ -80,7 +79,6 @@ export const createReminderSync = ({ scheduler, readFacts, onStatus }) => {
         const records = await withDeadline(
           pass(count < PASSES),
           PASS_DEADLINE,
-          new Failure('timeout'),
         ).catch(() => undefined);
         if (records) return records;
       }

@@ -8,7 +8,7 @@ import {
 import { MINUTE, SECOND } from '../constants/time';
 import { slotsInUse } from '../rules/cap';
 import { canAdd, hasFreeRoutine, isLocked } from '../rules/freeLimit';
-import { dayToDate } from '../rules/localTime';
+import { dayToDate, timestampOf } from '../rules/localTime';
 import { nextOccurrence, NOT_QUIET, withEdit } from '../rules/schedule';
 import { trimText } from '../rules/text';
 import { draftError } from '../rules/validation';
@@ -40,7 +40,6 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
   }));
   const all = () => store.getState().routines;
   const plusActive = () => entitlement.getState().plusActive;
-  const timestamp = () => new Date(device.clock().now).toISOString();
 
   const requireRoom = next => {
     const { now } = device.clock();
@@ -76,7 +75,7 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
   };
 
   const patch = (routines, changes) => {
-    const updatedAt = timestamp();
+    const updatedAt = timestampOf(device.clock());
     const changed = new Set(routines);
     commit(
       all().map(each =>
@@ -95,7 +94,7 @@ export const createRoutinesStore = ({ storage, entitlement, device }) => {
   /** Saves all of the drafts or none, and returns the new routines. */
   const create = (drafts, { paused = false } = {}) => {
     requireCanAdd(drafts.length);
-    const createdAt = timestamp();
+    const createdAt = timestampOf(device.clock());
     const freeIsTaken = hasFreeRoutine(all());
     const created = drafts.map((draft, index) => ({
       id: uuid.v4(),

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { hasFields, isInstant, isText } from '../storage/fields';
+import { timestampOf } from '../rules/localTime';
+import { hasFields, isInstant, isText, soundItems } from '../storage/fields';
 
 const isSpeaker = hasFields({
   deviceId: isText,
@@ -9,14 +10,12 @@ const isSpeaker = hasFields({
 
 /** The speakers that were picked before, known by id and never by address. */
 export const createSpeakersStore = ({ speaker, storage, device }) => {
-  const record = storage.record('speakers', stored =>
-    Array.isArray(stored) ? stored.filter(isSpeaker) : [],
-  );
+  const record = storage.record('speakers', soundItems(isSpeaker));
   const store = createStore(() => ({ known: record.read() }));
   const find = id => store.getState().known.find(each => each.deviceId === id);
 
   const remember = ({ deviceId, friendlyName }) => {
-    const lastSeenAt = new Date(device.clock().now).toISOString();
+    const lastSeenAt = timestampOf(device.clock());
     const seen = { deviceId, friendlyName, lastSeenAt };
     const others = store.getState().known.filter(k => k.deviceId !== deviceId);
     const known = [...others, seen].sort((a, b) =>
@@ -35,7 +34,6 @@ export const createSpeakersStore = ({ speaker, storage, device }) => {
   return {
     ...store,
     remember,
-    checkAccess: speaker.checkAccess,
     /** Gets ready to play, until the returned function is called. */
     prepare: () => speaker.prepare(followRenames),
   };

@@ -31,7 +31,7 @@ export const createVoicesStore = ({ speaker, device, diagnostics }) => {
     const spoken = (latest = speaker.listen(text, voiceLang, rate));
     store.setState({ listeningTo: key });
     try {
-      await withDeadline(spoken, speechDeadline(text), new Failure('timeout'));
+      await withDeadline(spoken, speechDeadline(text));
     } catch (error) {
       if (latest !== spoken) return;
       throw error?.code === 'noVoice' ? error : new Failure('listenFailed');

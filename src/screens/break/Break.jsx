@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Hint, Label } from '../../components/Label';
+import { Label } from '../../components/Label';
 import { ChoiceRow, Section } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { WallClockPicker } from '../../components/WallClockPicker';
@@ -15,6 +15,7 @@ import { useStores } from '../../context/StoresContext';
 import { today, weekdayOf } from '../../rules/localTime';
 import { inTimeOrder } from '../../rules/schedule';
 import { describeSchedule, formatDate } from '../../rules/wording';
+import { TickedButton } from '../components/TickedButton';
 import { useAttempt } from '../hooks/useAttempt';
 
 const shortcutsFrom = day => ({
@@ -78,23 +79,16 @@ export const Break = ({ navigation }) => {
     if (navigation.isFocused()) navigation.goBack();
   };
 
-  const footer = (
-    <>
-      {ids.length === 0 && (
-        <Hint className="text-center">{t('set.noneTicked')}</Hint>
-      )}
-      <Button
-        label={t('break.start')}
-        disabled={ids.length === 0}
-        onPress={() => attempt(start)}
-      />
-    </>
-  );
-
   return (
     <Screen
       title={t('break.title')}
-      footer={footer}
+      footer={
+        <TickedButton
+          count={ids.length}
+          label={t('break.start')}
+          onPress={() => attempt(start)}
+        />
+      }
       list={{
         data: routines,
         renderItem: ({ item }) => (

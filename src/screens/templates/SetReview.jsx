@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Hint, Label } from '../../components/Label';
+import { Label } from '../../components/Label';
 import { Screen } from '../../components/Screen';
 import { TEMPLATE_SETS } from '../../constants/templates';
 import { usePlusActive } from '../../context/storeHooks';
@@ -10,6 +9,7 @@ import { useStores } from '../../context/StoresContext';
 import { templateDraft } from '../../rules/drafts';
 import { CapDialog } from '../components/CapDialog';
 import { LeaveGuard } from '../components/LeaveGuard';
+import { TickedButton } from '../components/TickedButton';
 import { useSave } from '../hooks/useSave';
 import { returnHome } from '../routes';
 import { SetItem } from './components/SetItem';
@@ -59,23 +59,16 @@ export const SetReview = ({ navigation, route }) => {
     },
   });
 
-  const footer = (
-    <>
-      {ticked.length === 0 && (
-        <Hint className="text-center">{t('set.noneTicked')}</Hint>
-      )}
-      <Button
-        label={t('common.save')}
-        disabled={ticked.length === 0}
-        onPress={save}
-      />
-    </>
-  );
-
   return (
     <Screen
       title={t(`templates.sets.${setId}`)}
-      footer={footer}
+      footer={
+        <TickedButton
+          count={ticked.length}
+          label={t('common.save')}
+          onPress={save}
+        />
+      }
       list={{
         data: items,
         initialNumToRender: 3,

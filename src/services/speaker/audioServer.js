@@ -11,8 +11,7 @@ const TURN_DEADLINE = 4 * SECOND;
 export const createAudioServer = () => {
   // The library runs one server at a time, so a start waits for the last stop.
   const queue = createQueue();
-  const inTurn = task =>
-    queue(() => withDeadline(task(), TURN_DEADLINE, new Failure('timeout')));
+  const inTurn = task => queue(() => withDeadline(task(), TURN_DEADLINE));
 
   return {
     share: async (audioPath, speakerAddress, lifetime) => {

@@ -45,7 +45,7 @@ export const createCastSession = discovery => {
       await sessions().endCurrentSession(stopCasting);
       await ended;
     };
-    await withDeadline(end(), END_DEADLINE, new Failure('timeout'))
+    await withDeadline(end(), END_DEADLINE)
       .catch(() => {})
       .finally(() => subscription.remove());
   };
